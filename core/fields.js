@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+import {toUtcText} from './time.js';
+
+// No database stores NUL, and half a surrogate pair cannot be written as UTF-8.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const DATE = /^[12]\d{3}-\d\d-\d\d$/;
+const DATE_TIME =
+  /^([12]\d{3}-\d\d-\d\d)[Tt ]((?:[01]\d|2[0-3]):[0-5]\d)(:[0-5]\d)?(\.\d+)? ?(?:([Zz])|([+-](?:0\d|1[0-4]))(?::?([0-5]\d))?)?$/;
+const PICTURE = /^(https?:\/\/\S+|(\/?photos\/)?(?!\/|.*\.\.)[^:\\?#]+)$/i;
+
+/** An absent value reads as `fallback`, so that records always have every key. */
+export const maybe = (field, fallback = null) => v.nullish(field, fallback);
+
+export const listOf = (field, most) =>
+  maybe(
+    v.pipe(
+      v.array(field, 'must be a list'),
+      v.maxLength(most, `must have at most ${most} items`),
+    ),
+    () => [],
+  );
+
+export const text = (longest = 200) =>
+  v.pipe(
+    v.string('must be text'),
+    v.check(value => value.trim() !== '', 'must not be blank'),
+    v.maxLength(longest, `must have at most ${longest} characters`),
+    v.check(
+      value => !UNSTORABLE.test(value),
+      'must not hold a NUL or a broken character',
+    ),
+  );
+
+export const shaped = (pattern, message) =>
+  v.pipe(text(), v.regex(pattern, message));
+
+export const oneOf = options =>
+  v.picklist(options, `must be one of ${options.join(', ')}`);
+
+function ranged(kind, least, most, ...checks) {
+  const message = `must be ${kind} from ${least} to ${most}`;
+  return v.pipe(
+    v.number(message),
+    v.minValue(least, message),
+    v.maxValue(most, message),
+    ...checks.map(check => check(message)),
+  );
+}
+
+export const decimal = (least, most) => ranged('a number', least, most);
+export const whole = (least, most) =>
+  ranged('a whole number', least, most, v.integer);
+
+export const id = text(120);
+export const year = whole(1900, 2999);
+export const count = whole(0, 100000);
+export const place = whole(1, 99);
+export const milliseconds = whole(0, 2 ** 31 - 1);
+export const latitude = decimal(-90, 90);
+export const longitude = decimal(-180, 180);
+export const yesOrNo = v.boolean('must be true or false');
+export const countryCode = shaped(
+  /^[A-Z]{2}$/,
+  'must be two capital letters, such as GB',
+);
+
+export const picture = v.pipe(
+  text(2000),
+  v.regex(PICTURE, 'must be a web address or a file in the photos folder'),
+);
+
+// `Date` rolls 30 February over into March, so the day has to survive a round trip.
+function isRealDate(value) {
+  const midnight = DATE.test(value) ? Date.parse(value) : NaN;
+  return !Number.isNaN(midnight) && toUtcText(midnight).startsWith(value);
+}
+
+export const date = v.pipe(
+  v.string('must be a date such as 2026-09-06'),
+  v.check(isRealDate, 'must be a date such as 2026-09-06'),
+);
+
+const NOT_A_TIME = 'must be a date and time such as 2026-09-06T13:00:00Z';
+
+export const instant = v.pipe(
+  v.string(NOT_A_TIME),
+  v.rawTransform(({dataset, addIssue, NEVER}) => {
+    const [, day, clock, seconds = ':00', , utc, hours, minutes = '00'] =
+      DATE_TIME.exec(dataset.value) ?? [];
+    if (!isRealDate(day)) {
+      addIssue({message: NOT_A_TIME});
+      return NEVER;
+    }
+    if (!utc && !hours) {
+      addIssue({
+        message:
+          'has no time zone: end it with Z for UTC, or with an offset such as +02:00',
+      });
+      return NEVER;
+    }
+    return toUtcText(
+      `${day}T${clock}${seconds}${utc ? 'Z' : `${hours}:${minutes}`}`,
+    );
+  }),
+);

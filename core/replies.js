@@ -1,0 +1,105 @@
+import * as v from 'valibot';
+import {groupBy, indexById} from './collections.js';
+import {LIVE_POSITION, RECORD_KINDS, SEASON_FIELDS} from './records.js';
+import {completeResult, inClassificationOrder} from './results.js';
+
+const ESSENTIAL_LISTS = [
+  'events',
+  'sessions',
+  'circuits',
+  'drivers',
+  'teams',
+  'results',
+];
+
+/** Enough to tell a season from another document, without reading its records. */
+export const looksLikeSeason = reply =>
+  Number.isInteger(reply?.season?.year) &&
+  ESSENTIAL_LISTS.every(list => Array.isArray(reply[list]));
+
+function readRecords(records, kind, onSkip) {
+  const schema = v.object(kind.fields);
+  const accepted = new Map();
+  for (const record of Array.isArray(records) ? records : []) {
+    const {issues, output} = v.safeParse(schema, record, {abortEarly: true});
+    if (issues) {
+      const name = kind.key.map(field => record?.[field]).join(' / ');
+      onSkip(
+        `${kind.label} ${name}: ${v.getDotPath(issues[0])} ${
+          issues[0].message
+        }`,
+      );
+    } else {
+      const key = kind.keyOf(output);
+      accepted.set(key, accepted.get(key) ?? output);
+    }
+  }
+  return [...accepted.values()];
+}
+
+function keepOwned(records, ownerField, owners, onSkip) {
+  return records.filter(record => {
+    const owned = owners.has(record[ownerField]);
+    if (!owned) {
+      onSkip(`a record with the unknown ${ownerField} ${record[ownerField]}`);
+    }
+    return owned;
+  });
+}
+
+/**
+ * The season as the app keeps it. Bad records go to `onSkip` and their
+ * neighbours stay; a reply that is no season at all throws.
+ */
+export function readSeasonReply(reply, onSkip) {
+  if (!looksLikeSeason(reply)) {
+    throw new Error('The reply is not a season');
+  }
+  const content = {
+    season: {
+      year: v.parse(SEASON_FIELDS.year, reply.season.year),
+      updatedAt: v.parse(
+        v.fallback(SEASON_FIELDS.updatedAt, null),
+        reply.season.updatedAt,
+      ),
+    },
+  };
+  for (const [list, kind] of Object.entries(RECORD_KINDS)) {
+    content[list] = readRecords(reply[list], kind, onSkip);
+  }
+  content.sessions = keepOwned(
+    content.sessions,
+    'eventId',
+    indexById(content.events),
+    onSkip,
+  );
+  if (
+    ['events', 'sessions'].some(
+      list => reply[list].length > 0 && content[list].length === 0,
+    )
+  ) {
+    throw new Error('The reply has no readable schedule');
+  }
+
+  const sessions = indexById(content.sessions);
+  const drivers = indexById(content.drivers);
+  const results = keepOwned(content.results, 'sessionId', sessions, onSkip).map(
+    result =>
+      completeResult(
+        result,
+        sessions.get(result.sessionId),
+        drivers.get(result.driverId),
+      ),
+  );
+  content.results = [
+    ...groupBy(results, result => result.sessionId).values(),
+  ].flatMap(inClassificationOrder);
+  return content;
+}
+
+export function readLiveReply(reply, onSkip) {
+  if (!Array.isArray(reply)) {
+    throw new Error('The reply is not a running order');
+  }
+  return inClassificationOrder(readRecords(reply, LIVE_POSITION, onSkip));
+}

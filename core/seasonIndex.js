@@ -1,0 +1,74 @@
+import {compareText, groupBy, indexById} from './collections.js';
+import {awardsPoints} from './results.js';
+import {MINUTE} from './time.js';
+
+const NONE = Object.freeze([]);
+
+const firstStart = event =>
+  event.sessions[0]?.start ?? Date.parse(event.startDate);
+
+// A cancelled event's round may now be another's, so it goes where its date falls.
+function inCalendarOrder(events) {
+  const ordered = events
+    .filter(event => !event.cancelled)
+    .sort(
+      (a, b) =>
+        a.round - b.round ||
+        firstStart(a) - firstStart(b) ||
+        compareText(a.id, b.id),
+    );
+  for (const cancelled of events.filter(event => event.cancelled)) {
+    const next = ordered.findIndex(
+      event => firstStart(event) > firstStart(cancelled),
+    );
+    ordered.splice(next < 0 ? ordered.length : next, 0, cancelled);
+  }
+  return ordered;
+}
+
+/** Joins a season's flat lists: each event gains its circuit and sessions, each session its event, times and results. */
+export function indexSeason(content) {
+  const circuitsById = indexById(content.circuits);
+  const resultsBySession = groupBy(content.results, result => result.sessionId);
+  const sessionsByEvent = groupBy(content.sessions, session => session.eventId);
+
+  const events = inCalendarOrder(
+    content.events.map(record => {
+      const event = {
+        ...record,
+        circuit: circuitsById.get(record.circuitId),
+        sessions: NONE,
+      };
+      event.sessions = (sessionsByEvent.get(event.id) ?? NONE)
+        .map(session => {
+          const start = Date.parse(session.startUtc);
+          return {
+            ...session,
+            event,
+            start,
+            end: start + session.durationMin * MINUTE,
+            cancelled: event.cancelled || session.status === 'cancelled',
+            results: resultsBySession.get(session.id) ?? NONE,
+          };
+        })
+        .sort((a, b) => a.start - b.start || compareText(a.id, b.id));
+      return event;
+    }),
+  );
+  const sessions = events.flatMap(event => event.sessions);
+
+  return {
+    year: content.season.year,
+    events,
+    sessions,
+    roundCount: events.filter(event => !event.cancelled).length,
+    pointsSessions: sessions.filter(
+      session => awardsPoints(session.type) && !session.cancelled,
+    ),
+    eventsById: indexById(events),
+    sessionsById: indexById(sessions),
+    circuitsById,
+    driversById: indexById(content.drivers),
+    teamsById: indexById(content.teams),
+  };
+}

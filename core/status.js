@@ -1,0 +1,56 @@
+import {HOUR} from './time.js';
+
+// How long "live" or "scheduled" is believed without fresh word.
+const TRUSTED_FOR = 6 * HOUR;
+
+export const canLapse = status => status === 'live' || status === 'scheduled';
+
+/** When the backend stops sending a status that the operator set at `setAt`. */
+export const statusLapsesAt = (end, setAt) =>
+  Math.max(end, setAt) + TRUSTED_FOR;
+
+/** What the records alone say of an indexed session; null leaves it to the clock. */
+export function knownStatus(session) {
+  if (session.cancelled) {
+    return 'cancelled';
+  }
+  return session.results.length > 0 ? 'finished' : session.status;
+}
+
+export function statusByClock(session, now) {
+  if (now < session.start) {
+    return 'scheduled';
+  }
+  return now < session.end ? 'live' : 'finished';
+}
+
+/** The status that a fan sees, from data last confirmed at `syncedAt`. */
+export function sessionStatus(session, now, syncedAt) {
+  const known = knownStatus(session);
+  const outdated =
+    canLapse(known) && now >= session.end && now - syncedAt >= TRUSTED_FOR;
+  return known && !outdated ? known : statusByClock(session, now);
+}
+
+// Day 0, 1 January 1970, was a Thursday.
+const mondayOf = day => day - ((day + 3) % 7);
+
+/**
+ * `statuses` are those of the event's sessions in start order. Days are
+ * counted from 1970 in the fan's zone, and are NaN for an event with no dates.
+ */
+export function eventStatus({cancelled, statuses, firstDay, lastDay, today}) {
+  const held = statuses.filter(status => status !== 'cancelled');
+  if (cancelled || (statuses.length > 0 && held.length === 0)) {
+    return 'cancelled';
+  }
+  if (held.includes('live')) {
+    return 'live';
+  }
+  if (
+    held.length > 0 ? held[held.length - 1] === 'finished' : today > lastDay
+  ) {
+    return 'completed';
+  }
+  return today >= mondayOf(firstDay) ? 'thisWeekend' : 'upcoming';
+}

@@ -1,0 +1,26 @@
+const MOST_PROBLEMS_SHOWN = 20;
+
+/** An error meant for the operator to read. Nothing has been changed. */
+export class Refusal extends Error {
+  constructor(message, {status = 400, problems} = {}) {
+    super(message);
+    this.status = status;
+    this.problems = problems;
+  }
+}
+
+/** Refuses if there are any problems, each a `{record, field, message}`. */
+export function refuseIfAny(problems) {
+  if (problems.length === 0) {
+    return;
+  }
+  const shown = problems.slice(0, MOST_PROBLEMS_SHOWN);
+  const lines = shown.map(
+    ({record, field, message}) =>
+      `${record}: ${field ? `${field} ` : ''}${message}`,
+  );
+  if (problems.length > shown.length) {
+    lines.push(`and ${problems.length - shown.length} more`);
+  }
+  throw new Refusal(lines.join('\n'), {problems: shown});
+}

@@ -1,0 +1,55 @@
+import fs from 'node:fs';
+import {LARGEST_INPUT_BYTES, LARGEST_INPUT_MB} from '../limits.js';
+import {decodeText, parseYaml} from '../readText.js';
+import {Refusal} from '../Refusal.js';
+
+async function readBytes(file, name) {
+  const chunks = [];
+  let size = 0;
+  try {
+    for await (const chunk of file === '-'
+      ? process.stdin
+      : fs.createReadStream(file)) {
+      size += chunk.length;
+      if (size > LARGEST_INPUT_BYTES) {
+        throw new Error(`it is over the limit of ${LARGEST_INPUT_MB} MB`);
+      }
+      chunks.push(chunk);
+    }
+  } catch (error) {
+    throw new Refusal(
+      `${name}: cannot be read: ${
+        error.code === 'ENOENT' ? 'there is no such file' : error.message
+      }`,
+    );
+  }
+  return Buffer.concat(chunks);
+}
+
+/** Runs `work`, and puts `name` before each line of a refusal of its content. */
+export async function blaming(name, work) {
+  try {
+    return await work();
+  } catch (error) {
+    const aboutContent =
+      error instanceof Refusal && [400, 413].includes(error.status);
+    throw aboutContent
+      ? new Refusal(error.message.replace(/^/gm, () => `${name}: `))
+      : error;
+  }
+}
+
+/** Hands `work` the YAML or JSON document in `file`; "-" is standard input. */
+export async function withDocument(file, work) {
+  const name = file === '-' ? 'standard input' : file;
+  const document = parseYaml(
+    decodeText(await readBytes(file, name), name),
+    name,
+  );
+  if (typeof document !== 'object' || document === null) {
+    throw new Refusal(
+      `${name}: ${document === undefined ? 'is empty' : 'holds no records'}`,
+    );
+  }
+  return blaming(name, () => work(document));
+}

@@ -1,0 +1,138 @@
+#!/usr/bin/env node
+import {createRequire} from 'node:module';
+import {InvalidArgumentError, program} from 'commander';
+import dotenv from 'dotenv';
+import {Refusal} from '../Refusal.js';
+import {readSettings} from '../settings.js';
+import {connectToBackend} from './backendClient.js';
+import {formatSeason} from './formatSeason.js';
+import {blaming, withDocument} from './inputFile.js';
+import {printChanges} from './printChanges.js';
+import {storeTracks} from './tracks.js';
+
+dotenv.config({quiet: true});
+
+// As in `export 2026 | head`.
+process.stdout.on('error', error =>
+  process.exit(error.code === 'EPIPE' ? 0 : 1),
+);
+
+function parseYear(text) {
+  if (!/^\d{4}$/.test(text)) {
+    throw new InvalidArgumentError('Expected a year such as 2026.');
+  }
+  return Number(text);
+}
+
+const FILE_HELP = 'YAML or JSON; "-" is standard input';
+
+program
+  .name('f1-calendar')
+  .description(
+    'The backend of Formula 1 Calendar, and the commands that keep its seasons current.',
+  )
+  .version(createRequire(import.meta.url)('../../package.json').version)
+  .option(
+    '--url <url>',
+    'the backend to talk to (default: this machine, on PORT)',
+  )
+  .configureHelp({showGlobalOptions: true});
+
+const backend = () => connectToBackend(program.opts().url);
+
+program
+  .command('serve')
+  .description('run the backend and the browser version')
+  .option('--empty', 'do not fill an empty database with the starter season')
+  .action(async options => {
+    // Loaded here, so that the other commands start quickly.
+    const {startBackend} = await import('../backend.js');
+    const {url, stop} = await startBackend(readSettings(), options);
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+      process.once(signal, () => stop().finally(() => process.exit()));
+    }
+    console.log(`Formula 1 Calendar is running. Open ${url}`);
+  });
+
+program
+  .command('import')
+  .description('load or update a season from F1DB')
+  .argument('<folder>', "a checkout of F1DB's source")
+  .requiredOption('--year <year>', 'the season', parseYear)
+  .action(async (folder, {year}) => {
+    const request = backend();
+    const {readF1dbSeason} = await import('../f1db/readSeason.js');
+    const warnings = [];
+    const season = readF1dbSeason(folder, year, warning =>
+      warnings.push(warning),
+    );
+    printChanges(
+      await blaming(folder, () => request('PUT', `import/${year}`, season)),
+    );
+    warnings.forEach(warning => console.warn(warning));
+  });
+
+program
+  .command('tracks')
+  .description('give circuits their outlines and check their pins')
+  .argument('<file>', 'GeoJSON with a line for each track')
+  .option('--year <year>', 'one season (default: all)', parseYear)
+  .action((file, {year}) => {
+    const request = backend();
+    return withDocument(file, document =>
+      storeTracks(request, document, year && [year]),
+    );
+  });
+
+program
+  .command('edit')
+  .description('add, change or remove records of a season')
+  .argument('<year>', 'the season', parseYear)
+  .argument('<file>', FILE_HELP)
+  .action(async (year, file) => {
+    const request = backend();
+    printChanges(
+      await withDocument(file, document =>
+        request('PATCH', `season/${year}`, document),
+      ),
+    );
+  });
+
+program
+  .command('live')
+  .description("replace a session's running order")
+  .argument('<sessionId>', 'such as 2026-italy-race')
+  .argument('<file>', FILE_HELP)
+  .action(async (sessionId, file) => {
+    const request = backend();
+    const {rows} = await withDocument(file, document =>
+      request('PUT', `live/${encodeURIComponent(sessionId)}`, document),
+    );
+    console.log(
+      `${sessionId}: ${
+        rows === 0
+          ? 'running order cleared'
+          : `running order replaced, ${rows} ${rows === 1 ? 'car' : 'cars'}`
+      }.`,
+    );
+  });
+
+program
+  .command('export')
+  .description('print a season in the form that "edit" takes')
+  .argument('<year>', 'the season', parseYear)
+  .action(async year => {
+    process.stdout.write(
+      formatSeason(await backend()('GET', `season/${year}`)),
+    );
+  });
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a folder that cannot be written, explains itself.
+  console.error(
+    error instanceof Refusal || error.syscall ? error.message : error,
+  );
+  process.exitCode = 1;
+}

@@ -1,0 +1,37 @@
+import {groupBy} from '../../core/collections.js';
+
+// Past this, records added to or removed from one list are counted, not named.
+const MOST_NAMED = 8;
+const LONGEST_VALUE = 60;
+
+function show(value) {
+  const json = JSON.stringify(value ?? null);
+  return json.length > LONGEST_VALUE
+    ? `${json.slice(0, LONGEST_VALUE)}…`
+    : json;
+}
+
+function describe({record, action, fields = {}}) {
+  const details = Object.entries(fields).map(
+    ([field, {from, to}]) => `${field} ${show(from)} → ${show(to)}`,
+  );
+  return `${action} ${record}${
+    details.length > 0 ? `: ${details.join(', ')}` : ''
+  }`;
+}
+
+export function printChanges({year, changes}) {
+  const lines = [
+    ...groupBy(changes, ({list, action}) => `${list} ${action}`).values(),
+  ].flatMap(group => {
+    const [{list, action}] = group;
+    return action !== 'changed' && group.length > MOST_NAMED
+      ? `${action} ${group.length} ${list}`
+      : group.map(describe);
+  });
+  const total =
+    changes.length === 0
+      ? 'nothing changed'
+      : `${changes.length} ${changes.length === 1 ? 'change' : 'changes'}`;
+  console.log([...lines, `${year}: ${total}.`].join('\n'));
+}

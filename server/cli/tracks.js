@@ -1,0 +1,61 @@
+import {Refusal} from '../Refusal.js';
+import {matchTracks} from '../tracks/matchTracks.js';
+import {readTracks} from '../tracks/readTracks.js';
+
+function describe(year, {circuit, track, metres, moved, edit, reason}) {
+  if (!track) {
+    return `${year} ${circuit.id}: not matched: ${
+      reason ?? 'no track of the file is near its pin'
+    }`;
+  }
+  const distance = `${Math.round(metres)} m`;
+  const pin = moved
+    ? `pin moved ${distance} onto the track, to ${edit.lat}, ${edit.lng}`
+    : `pin is ${distance} from the track`;
+  return `${year} ${circuit.id}: ${track.name}, outline of ${edit.outline.length} points, ${pin}`;
+}
+
+/** Gives the circuits of `years`, or of every season, their outlines from a GeoJSON document. */
+export async function storeTracks(request, document, years) {
+  const {tracks, unusable} = readTracks(document);
+  const seasons = [];
+  for (const year of years ?? (await request('GET', 'seasons'))) {
+    const {circuits} = await request('GET', `season/${year}`);
+    seasons.push({year, matches: matchTracks(circuits, tracks)});
+  }
+
+  const all = seasons.flatMap(season => season.matches);
+  if (!all.some(match => match.track)) {
+    const reasons = all
+      .filter(match => match.reason)
+      .map(({circuit, reason}) => `${circuit.id}: ${reason}`);
+    throw new Refusal(
+      [
+        'none of its tracks matches a circuit, so nothing was changed',
+        ...new Set(reasons),
+      ].join('\n'),
+    );
+  }
+
+  for (const {year, matches} of seasons) {
+    const edits = matches.filter(match => match.track).map(match => match.edit);
+    const {changes} = await request('PATCH', `season/${year}`, {
+      circuits: edits,
+    });
+    matches.forEach(match => console.log(describe(year, match)));
+    console.log(
+      `${year}: ${edits.length} of ${matches.length} circuits matched, ${changes.length} changed.`,
+    );
+  }
+  const unused = tracks
+    .filter(track => !all.some(match => match.track === track))
+    .map(track => track.name);
+  if (unused.length > 0) {
+    console.log(`Tracks that match no circuit: ${unused.join('; ')}`);
+  }
+  if (unusable.length > 0) {
+    console.log(
+      `Passed over, as not one continuous line: ${unusable.join('; ')}`,
+    );
+  }
+}

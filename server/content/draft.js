@@ -1,0 +1,21 @@
+import {indexBy} from '../../core/collections.js';
+import {RECORD_KINDS} from '../../core/records.js';
+
+export const LISTS = Object.keys(RECORD_KINDS);
+
+export const forEachList = make =>
+  Object.fromEntries(LISTS.map(list => [list, make(list, RECORD_KINDS[list])]));
+
+/** A season with each list as a Map by key. Records are replaced, never changed in place. */
+export const toDraft = content => ({
+  season: content.season,
+  ...forEachList((list, kind) => indexBy(content[list] ?? [], kind.keyOf)),
+});
+
+export const fromDraft = draft => ({
+  season: draft.season,
+  ...forEachList(list => [...draft[list].values()]),
+});
+
+export const nameOf = (kind, record) =>
+  `${kind.label} ${kind.key.map(field => record[field]).join(' / ')}`;

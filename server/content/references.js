@@ -1,0 +1,24 @@
+const REFERENCES = [
+  {list: 'results', field: 'sessionId', target: 'sessions'},
+  {list: 'results', field: 'driverId', target: 'drivers'},
+  {list: 'results', field: 'teamId', target: 'teams'},
+  {list: 'sessions', field: 'eventId', target: 'events'},
+  {list: 'events', field: 'circuitId', target: 'circuits'},
+  {list: 'events', field: 'poleDriverId', target: 'drivers'},
+  {list: 'teams', field: 'driverIds', target: 'drivers'},
+  {list: 'drivers', field: 'teamId', target: 'teams'},
+];
+
+/** Each mention in a draft of a record that is not in it. Statistics belong to their subject and do not count. */
+export function* danglingReferences(draft) {
+  for (const {list, field, target} of REFERENCES) {
+    for (const record of draft[list].values()) {
+      const value = record[field] ?? [];
+      for (const id of Array.isArray(value) ? value : [value]) {
+        if (!draft[target].has(id)) {
+          yield {list, record, field, target, id};
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,68 @@
+import {indexById} from '../../core/collections.js';
+import {classifiedPlace} from '../../core/results.js';
+import {computeStandings} from '../../core/standings.js';
+import {noTally, SUBJECTS, tallyGrandsPrix} from './tallies.js';
+
+const resultsOf = (event, type) =>
+  event.sessions
+    .filter(session => session.type === type && !session.cancelled)
+    .flatMap(session => session.results);
+
+function poleOf(event, season) {
+  const qualifying = resultsOf(event, 'Q');
+  const driverId = event.poleDriverId;
+  if (!driverId) {
+    return qualifying.find(result => classifiedPlace(result) === 1);
+  }
+  return (
+    qualifying.find(result => result.driverId === driverId) ?? {
+      driverId,
+      teamId: season.driversById.get(driverId).teamId,
+    }
+  );
+}
+
+// A round with no race entered yet is still to be run.
+function isDecided(events) {
+  return events.every(event => {
+    const races = event.sessions.filter(session => session.type === 'RACE');
+    return (
+      races.length > 0 &&
+      races.every(race => race.cancelled || race.results.length > 0)
+    );
+  });
+}
+
+export const noFigures = () => ({...noTally(), points: 0, titles: 0});
+
+/** This season's figures from its results: `{drivers, teams}`, each a Map by id of those who take part. */
+export function seasonFigures(season) {
+  const events = season.events.filter(event => !event.cancelled);
+  const grandsPrix = events.map(event => ({
+    results: resultsOf(event, 'RACE'),
+    pole: poleOf(event, season),
+  }));
+  const standings = computeStandings(season.pointsSessions);
+  const decided = isDecided(events);
+  const teams = [...season.teamsById.values()];
+  const entered = {
+    drivers: teams.flatMap(team => team.driverIds),
+    teams: teams.map(team => team.id),
+  };
+
+  return Object.fromEntries(
+    SUBJECTS.map(({list, field}) => {
+      const tallies = tallyGrandsPrix(grandsPrix, field);
+      const ranks = indexById(standings[list]);
+      const ids = [...entered[list], ...ranks.keys(), ...tallies.keys()].filter(
+        Boolean,
+      );
+      const figuresOf = id => ({
+        ...(tallies.get(id) ?? noTally()),
+        points: ranks.get(id)?.points ?? 0,
+        titles: Number(decided && ranks.get(id)?.position === 1),
+      });
+      return [list, new Map(ids.map(id => [id, figuresOf(id)]))];
+    }),
+  );
+}

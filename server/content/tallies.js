@@ -1,0 +1,56 @@
+import {classifiedPlace, tookTheStart} from '../../core/results.js';
+
+export const SUBJECTS = [
+  {
+    subjectType: 'driver',
+    list: 'drivers',
+    field: 'driverId',
+    careerFigures: ['titles', 'starts', 'poles', 'podiums', 'wins'],
+  },
+  {
+    subjectType: 'team',
+    list: 'teams',
+    field: 'teamId',
+    careerFigures: ['titles', 'wins', 'poles'],
+  },
+];
+
+export const noTally = () => ({
+  starts: 0,
+  wins: 0,
+  poles: 0,
+  podiums: 0,
+  bestFinish: null,
+});
+
+/**
+ * Counts Grands Prix, each `{results, pole}`, for every driver or team. A team
+ * starts a race once, and a car shared by two drivers takes one place.
+ */
+export function tallyGrandsPrix(grandsPrix, field) {
+  const tallies = new Map();
+  const tallyOf = id => tallies.get(id) ?? tallies.set(id, noTally()).get(id);
+  for (const {results, pole} of grandsPrix) {
+    const starters = new Set();
+    const placesTaken = new Set();
+    for (const result of results) {
+      const id = result[field];
+      const tally = tallyOf(id);
+      const place = classifiedPlace(result);
+      if (tookTheStart(result) && !starters.has(id)) {
+        starters.add(id);
+        tally.starts += 1;
+      }
+      if (place && !placesTaken.has(`${place} ${id}`)) {
+        placesTaken.add(`${place} ${id}`);
+        tally.wins += Number(place === 1);
+        tally.podiums += Number(place <= 3);
+        tally.bestFinish = Math.min(tally.bestFinish ?? place, place);
+      }
+    }
+    if (pole) {
+      tallyOf(pole[field]).poles += 1;
+    }
+  }
+  return tallies;
+}

@@ -1,0 +1,89 @@
+import {indexBy} from '../../core/collections.js';
+import {toUtcText} from '../../core/time.js';
+import {sameValue} from '../sameValue.js';
+import {TABLES} from './tables.js';
+
+// One statement, so that a reader never sees half of a change.
+const SELECT_SEASON = `select
+  (select json_build_object('year', year, 'updatedAt', updated_at, 'published', published) from seasons where year = $1) as season,
+  ${TABLES.map(table => table.selectSql).join(',\n')}`;
+
+export async function listSeasons(database) {
+  const {rows} = await database.query(
+    'select year, content_version as "contentVersion", live_version as "liveVersion" from seasons order by year',
+  );
+  return rows;
+}
+
+/** A season as stored. For an unknown year `season` is null, and only the flags are there. */
+export async function loadSeason(database, year) {
+  const [stored] = (await database.query(SELECT_SEASON, [year])).rows;
+  if (stored.season) {
+    stored.season.updatedAt = toUtcText(stored.season.updatedAt);
+  }
+  for (const session of stored.sessions) {
+    session.startUtc = toUtcText(session.startUtc);
+    session.statusSetAt &&= toUtcText(session.statusSetAt);
+  }
+  return stored;
+}
+
+function differences(table, before, after) {
+  const leftOver = indexBy(table.toRows(before[table.list]), table.keyOf);
+  const changed = table.toRows(after[table.list]).filter(row => {
+    const key = table.keyOf(row);
+    const same = sameValue(leftOver.get(key), row);
+    leftOver.delete(key);
+    return !same;
+  });
+  return {table, changed, removed: [...leftOver.values()]};
+}
+
+/** Writes the rows in which `after` differs from `before`. */
+export async function saveSeason(transaction, year, before, after) {
+  const writes = TABLES.map(table => differences(table, before, after)).filter(
+    ({changed, removed}) => changed.length + removed.length > 0,
+  );
+  if (writes.length === 0 && sameValue(before.season, after.season)) {
+    return;
+  }
+  if (after.season) {
+    await transaction.query(
+      `insert into seasons (year, published, updated_at) values ($1, $2, $3)
+       on conflict (year) do update set published = $2, updated_at = $3, content_version = default`,
+      [year, after.season.published, after.season.updatedAt],
+    );
+  }
+  for (const {table, changed, removed} of writes) {
+    await transaction.query(table.deleteSql, [table.toJson(removed, year)]);
+    await transaction.query(table.upsertSql, [table.toJson(changed, year)]);
+    if (table.everySeason) {
+      await transaction.query('update seasons set content_version = default');
+    }
+  }
+  if (!after.season) {
+    await transaction.query('delete from seasons where year = $1', [year]);
+  }
+}
+
+export async function sessionsOfOtherSeasons(transaction, year, sessionIds) {
+  const {rows} = await transaction.query(
+    'select id, year from sessions where year <> $1 and id = any($2::text[])',
+    [year, sessionIds],
+  );
+  return rows;
+}
+
+export async function loadLastImport(transaction, year) {
+  const {rows} = await transaction.query(
+    'select source from imports where year = $1',
+    [year],
+  );
+  return rows[0]?.source ?? null;
+}
+
+export const saveLastImport = (transaction, year, source) =>
+  transaction.query(
+    'insert into imports values ($1, $2::text::jsonb) on conflict (year) do update set source = excluded.source',
+    [year, JSON.stringify(source)],
+  );

@@ -1,0 +1,86 @@
+import {indexBy} from '../../core/collections.js';
+import {FLAGS} from '../reference/flags.js';
+import {RULE_TOPICS} from '../reference/ruleTopics.js';
+import {Refusal} from '../Refusal.js';
+import {readCareers} from './careers.js';
+import {readCircuit} from './circuits.js';
+import {readDrivers, readTeams} from './competitors.js';
+import {readEntryList} from './entryList.js';
+import {openF1db} from './folder.js';
+import {readWeekend} from './weekend.js';
+
+function racesOf(f1db, year) {
+  const races = f1db.races(year).sort((a, b) => a.round - b.round);
+  if (races.length === 0) {
+    throw new Refusal(
+      `F1DB has no season ${year}. Its seasons run from ${
+        f1db.years()[0]
+      } to ${f1db.years().at(-1)}.`,
+    );
+  }
+  if (!races.some(race => race.time)) {
+    throw new Refusal(
+      `F1DB has dates but no session times for ${year}, so it cannot be imported.`,
+    );
+  }
+  return races;
+}
+
+const distinct = (...lists) => new Set(lists.flat().filter(Boolean));
+
+/**
+ * One season of an F1DB folder, as the backend's import request takes it.
+ * Career figures stop before the season: the backend adds its results.
+ */
+export function readF1dbSeason(folder, year, warn) {
+  const f1db = openF1db(folder);
+  const races = racesOf(f1db, year);
+  const pastRaces = f1db
+    .years()
+    .filter(past => past < year)
+    .flatMap(f1db.races);
+  const weekends = races.map(race => readWeekend(f1db, race, warn));
+  const sessions = weekends.flatMap(weekend => weekend.sessions);
+  const entries = sessions.flatMap(session => session.entries);
+  const {cars, places} = readEntryList(f1db, year);
+
+  const ids = {
+    drivers: distinct(
+      places.map(place => place.driverId),
+      entries.map(entry => entry.driverId),
+    ),
+    teams: distinct(
+      cars.map(car => car.constructorId),
+      entries.map(entry => entry.constructorId),
+    ),
+  };
+  const careers = readCareers(f1db, pastRaces, ids);
+  const raceFinishes = sessions
+    .filter(({session}) => session.type === 'RACE')
+    .flatMap(session => session.results);
+  const history = [...pastRaces, ...races];
+
+  return {
+    season: {year},
+    events: weekends.map(weekend => weekend.event),
+    sessions: sessions.map(({session}) => session),
+    circuits: [...indexBy(races, race => race.circuitId).values()].map(race =>
+      readCircuit(f1db, race, history, warn),
+    ),
+    drivers: readDrivers(f1db, ids.drivers, {
+      places,
+      entries,
+      careers,
+      raceFinishes,
+    }),
+    teams: readTeams(f1db, ids.teams, {year, cars, places, careers}),
+    results: sessions.flatMap(session => session.results),
+    seasonStats: careers.seasons.map(({champion: _champion, ...stat}) => stat),
+    flags: FLAGS,
+    ruleTopics: (RULE_TOPICS[year] ?? []).map((topic, index) => ({
+      ...topic,
+      season: year,
+      order: index + 1,
+    })),
+  };
+}

@@ -1,0 +1,77 @@
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import express from 'express';
+import {Refusal} from '../Refusal.js';
+import {fanRoutes} from './fanRoutes.js';
+import {operatorRoutes} from './operatorRoutes.js';
+import {sendError} from './sendError.js';
+
+const BROWSER_VERSION = fileURLToPath(
+  new URL('../../app/web/dist', import.meta.url),
+);
+const SCREEN_PATH =
+  /^\/(|standings|drivers|info(\/[^/]+)?|(event|circuit|results|timing|driver|team)\/[^/]+)\/?$/;
+
+const PAGE_POLICY =
+  "default-src 'self'; img-src * data:; style-src 'self' 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'";
+
+function sendPage(response, status) {
+  response
+    .status(status)
+    .set({
+      'cache-control': 'no-cache',
+      'content-security-policy': PAGE_POLICY,
+      'referrer-policy': 'no-referrer',
+    });
+  response.sendFile('index.html', {root: BROWSER_VERSION, cacheControl: false});
+}
+
+function notFound(request, response) {
+  if (
+    request.method === 'GET' &&
+    request.get('sec-fetch-dest') === 'document'
+  ) {
+    sendPage(response, 404);
+  } else {
+    throw new Refusal(`There is no ${request.method} ${request.path}`, {
+      status: 404,
+    });
+  }
+}
+
+// A picture may be an SVG or be misnamed: nothing in it runs.
+const keepInert = response =>
+  response.set({
+    'content-security-policy': 'sandbox',
+    'x-content-type-options': 'nosniff',
+  });
+
+export function createRequestHandler({database, catalogue, token, dataDir}) {
+  const app = express()
+    .disable('x-powered-by')
+    .use('/operator', operatorRoutes({database, catalogue, token}))
+    .use(
+      '/photos',
+      express.static(path.join(dataDir, 'photos'), {
+        index: false,
+        redirect: false,
+        maxAge: '1h',
+        setHeaders: keepInert,
+      }),
+    )
+    .use(
+      '/assets',
+      express.static(path.join(BROWSER_VERSION, 'assets'), {
+        index: false,
+        redirect: false,
+        immutable: true,
+        maxAge: '1y',
+      }),
+    )
+    .get(SCREEN_PATH, (_request, response) => sendPage(response, 200))
+    .use(notFound)
+    .use((error, _request, response, next) =>
+      response.headersSent ? next(error) : sendError(response, error),
+    );
+  return fanRoutes(catalogue, app);
+}
