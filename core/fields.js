@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import {toUtcText} from './time.js';
 
 // No database stores NUL, and half a surrogate pair cannot be written as UTF-8.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const DATE = /^[12]\d{3}-\d\d-\d\d$/;
 const DATE_TIME =

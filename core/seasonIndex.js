@@ -61,7 +61,7 @@ export function indexSeason(content) {
     year: content.season.year,
     events,
     sessions,
-    roundCount: events.filter(event => !event.cancelled).length,
+    finalRound: events.filter(event => !event.cancelled).pop()?.round,
     pointsSessions: sessions.filter(
       session => awardsPoints(session.type) && !session.cancelled,
     ),

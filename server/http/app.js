@@ -16,13 +16,11 @@ const PAGE_POLICY =
   "default-src 'self'; img-src * data:; style-src 'self' 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'";
 
 function sendPage(response, status) {
-  response
-    .status(status)
-    .set({
-      'cache-control': 'no-cache',
-      'content-security-policy': PAGE_POLICY,
-      'referrer-policy': 'no-referrer',
-    });
+  response.status(status).set({
+    'cache-control': 'no-cache',
+    'content-security-policy': PAGE_POLICY,
+    'referrer-policy': 'no-referrer',
+  });
   response.sendFile('index.html', {root: BROWSER_VERSION, cacheControl: false});
 }
 

@@ -1,0 +1,4 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/accent" />
+    <item android:width="192dp" android:height="192dp" android:drawable="@drawable/app_mark" android:gravity="center" />
+</layer-list>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#274DD3</color>
+</resources>

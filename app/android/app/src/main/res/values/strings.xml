@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Formula 1 Calendar</string>
+</resources>

@@ -1,0 +1,91 @@
+import {StyleSheet, View} from 'react-native';
+import {colours} from '../../constants/theme';
+import {spoken} from '../../utils/wording';
+import {ForwardGlyph} from '../icons';
+import {STATUS_LOOKS, StatusChip} from '../StatusChip';
+import {Tappable} from '../Tappable';
+import {ThemedText} from '../ThemedText';
+
+/** A date, then a card. With no `day` the date column stays empty, as for a day's later sessions. */
+export function AgendaRow({
+  day,
+  title,
+  spokenTitle = title,
+  detail,
+  time,
+  status,
+  onPress,
+}) {
+  const {name, bar, past} = STATUS_LOOKS[status];
+  const tone = past ? 'muted' : 'text';
+  const struck = status === 'cancelled' && styles.struck;
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.date}>
+        <ThemedText variant="day" tone={tone} maxFontSizeMultiplier={1.2}>
+          {day?.date}
+        </ThemedText>
+        <ThemedText variant="tiny" tone={tone} maxFontSizeMultiplier={1.4}>
+          {day?.weekday}
+        </ThemedText>
+      </View>
+      <Tappable
+        label={spoken(spokenTitle, detail, time, name)}
+        onPress={onPress}
+        style={styles.card}
+      >
+        <View style={[styles.bar, {backgroundColor: bar}]} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <ThemedText
+              variant="strong"
+              tone={tone}
+              style={[styles.shrinks, struck]}
+            >
+              {title}
+            </ThemedText>
+            {time && (
+              <ThemedText variant="number" tone={tone} style={struck}>
+                {time}
+              </ThemedText>
+            )}
+          </View>
+          <View style={styles.line}>
+            <ThemedText variant="caption" tone="muted" style={styles.shrinks}>
+              {detail}
+            </ThemedText>
+            <StatusChip status={status} />
+          </View>
+        </View>
+        <View style={styles.chevron}>{onPress && <ForwardGlyph />}</View>
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 10, paddingBottom: 8},
+  date: {width: 44, alignItems: 'center', paddingTop: 6},
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 12,
+    paddingLeft: 12,
+    paddingRight: 6,
+    borderRadius: 8,
+    backgroundColor: colours.card,
+  },
+  bar: {width: 5, alignSelf: 'stretch', borderRadius: 2, marginRight: 10},
+  lines: {flex: 1, gap: 4},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  shrinks: {flexShrink: 1},
+  struck: {textDecorationLine: 'line-through'},
+  chevron: {width: 20, alignItems: 'flex-end'},
+});

@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {SESSION_TYPES} from '../../../../core/sessionTypes.js';
+import {selectClock, selectStatuses} from '../../store/selectors/season';
+import {dayOf, dayParts, dayText, timeText} from '../../utils/localTime';
+import {AgendaRow} from './AgendaRow';
+
+const SCREEN_FOR_STATUS = {finished: 'results', live: 'timing'};
+
+export function SessionRow({session, previous, zone}) {
+  const navigation = useNavigation();
+  const clock = useSelector(selectClock);
+  const status = useSelector(selectStatuses).get(session.id);
+  const day = dayOf(session.start, zone);
+  const opensDay = !previous || dayOf(previous.start, zone) !== day;
+  const screen = SCREEN_FOR_STATUS[status];
+  return (
+    <AgendaRow
+      day={opensDay ? dayParts(day) : null}
+      title={SESSION_TYPES[session.type].name}
+      detail={dayText(day)}
+      time={timeText(session.start, zone, clock)}
+      status={status}
+      onPress={screen && (() => navigation.navigate(screen, {id: session.id}))}
+    />
+  );
+}

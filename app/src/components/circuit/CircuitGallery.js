@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colours, PILL} from '../../constants/theme';
+import {FlagGlyph} from '../icons';
+import {Picture} from '../Picture';
+import {ThemedText} from '../ThemedText';
+import {TrackOutline} from './TrackOutline';
+
+function Slide({circuit, photo, number, height}) {
+  const placeholder = (
+    <View style={styles.placeholder}>
+      <FlagGlyph size={40} color={colours.mutedOnDark} />
+      <ThemedText variant="caption" tone="mutedOnDark">
+        {photo ? 'Photo not available' : 'No picture of this circuit yet'}
+      </ThemedText>
+    </View>
+  );
+  return (
+    <Picture
+      address={photo}
+      label={`${circuit.name}, photo ${number}`}
+      placeholder={placeholder}
+      style={{height}}
+    />
+  );
+}
+
+/** The outline, then the photos, a swipe apart. */
+export function CircuitGallery({circuit, height}) {
+  const [width, setWidth] = useState(0);
+  const [page, setPage] = useState(0);
+  const slides = [
+    ...(circuit.outline
+      ? [<TrackOutline circuit={circuit} height={height} withPin />]
+      : []),
+    ...circuit.photoUrls.map((photo, index) => (
+      <Slide
+        circuit={circuit}
+        photo={photo}
+        number={index + 1}
+        height={height}
+      />
+    )),
+  ];
+  if (slides.length <= 1) {
+    return slides[0] ?? <Slide circuit={circuit} height={height} />;
+  }
+  return (
+    <View
+      style={{height}}
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+    >
+      <ScrollView
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        role="group"
+        aria-label="Pictures of the circuit"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({nativeEvent}) =>
+          setPage(Math.round(nativeEvent.contentOffset.x / (width || 1)))
+        }
+      >
+        {slides.map((slide, index) => (
+          <View key={index} style={{width}}>
+            {slide}
+          </View>
+        ))}
+      </ScrollView>
+      <ThemedText variant="caption" tone="onDark" style={styles.counter}>
+        {Math.min(page + 1, slides.length)} / {slides.length}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {alignItems: 'center', gap: 8},
+  counter: {
+    position: 'absolute',
+    right: 20,
+    bottom: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: PILL,
+    overflow: 'hidden',
+    backgroundColor: colours.darkRaised,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {colours} from '../../constants/theme';
+import {placeText, spoken} from '../../utils/wording';
+import {ForwardGlyph, PinGlyph} from '../icons';
+import {Tappable} from '../Tappable';
+import {ThemedText} from '../ThemedText';
+import {TrackOutline} from './TrackOutline';
+
+const THUMBNAIL = 76;
+
+export function CircuitLink({circuit}) {
+  const navigation = useNavigation();
+  const place = placeText(circuit);
+  return (
+    <Tappable
+      label={spoken(circuit.name, place)}
+      onPress={() => navigation.navigate('circuit', {id: circuit.id})}
+      style={styles.card}
+    >
+      <View
+        aria-hidden
+        style={[styles.thumbnail, !circuit.outline && styles.centred]}
+      >
+        {circuit.outline ? (
+          <TrackOutline circuit={circuit} height={THUMBNAIL} lineWidth={2} />
+        ) : (
+          <PinGlyph size={32} color={colours.onDark} />
+        )}
+      </View>
+      <View style={styles.lines}>
+        <ThemedText variant="button" tone="onDark">
+          {circuit.name}
+        </ThemedText>
+        <ThemedText variant="detail" tone="mutedOnDark">
+          {place}
+        </ThemedText>
+      </View>
+      <ForwardGlyph color={colours.mutedOnDark} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: 12,
+    borderRadius: 28,
+    backgroundColor: colours.dark,
+  },
+  thumbnail: {
+    width: THUMBNAIL,
+    height: THUMBNAIL,
+    borderRadius: 18,
+    backgroundColor: colours.picture,
+  },
+  centred: {alignItems: 'center', justifyContent: 'center'},
+  lines: {flex: 1, gap: 3},
+});

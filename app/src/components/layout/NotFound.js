@@ -1,0 +1,13 @@
+import {EmptyState} from '../EmptyState';
+import {ScrollScreen} from './ScrollScreen';
+
+export function NotFound({what = 'Page'}) {
+  return (
+    <ScrollScreen>
+      <EmptyState
+        title={`${what} not found`}
+        advice="It is not part of this season. Go back to choose another."
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colours, GUTTER} from '../../constants/theme';
+import {isTabRoot} from '../../navigation/routes';
+import {BackGlyph} from '../icons';
+import {RoundButton} from '../RoundButton';
+import {DataBanner} from './DataBanner';
+
+/** What stays put on every screen: the safe area, the way back and the banner. */
+export function ScreenFrame({children}) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const {top, left, right} = useSafeAreaInsets();
+  const pushed = !isTabRoot(route.name);
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        {paddingTop: top, paddingLeft: left, paddingRight: right},
+      ]}
+    >
+      <View style={[styles.bar, pushed && styles.spaced]}>
+        {pushed && (
+          <RoundButton label="Back" onPress={() => navigation.goBack()}>
+            <BackGlyph size={20} />
+          </RoundButton>
+        )}
+        <DataBanner style={!pushed && styles.alone} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colours.page},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+  },
+  spaced: {paddingVertical: 8},
+  alone: {marginVertical: 8},
+});

@@ -1,0 +1,47 @@
+import {StyleSheet} from 'react-native';
+import {colours} from '../../constants/theme';
+import {FavouriteStar} from '../FavouriteStar';
+import {FeatureCard} from '../FeatureCard';
+import {Figures} from '../Figures';
+import {ScreenTitle} from '../layout/ScreenTitle';
+import {Picture} from '../Picture';
+
+/** The name with its star, then the picture over the career's figures. */
+export function ProfileHeading({
+  subjectType,
+  id,
+  name,
+  above,
+  picture,
+  Placeholder,
+  figures,
+}) {
+  const placeholder = <Placeholder size={44} color={colours.mutedOnDark} />;
+  return (
+    <>
+      <ScreenTitle
+        above={above}
+        title={name}
+        action={<FavouriteStar subjectType={subjectType} id={id} name={name} />}
+      />
+      <FeatureCard
+        picture={
+          <Picture
+            address={picture}
+            label={name}
+            placeholder={placeholder}
+            resizeMode="contain"
+            style={picture ? styles.tall : styles.short}
+          />
+        }
+      >
+        <Figures onDark figures={figures} />
+      </FeatureCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tall: {height: 180},
+  short: {height: 96},
+});

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {columns} from './columns';
+import {spoken} from '../../utils/wording';
+import {FavouriteStar} from '../FavouriteStar';
+import {Tappable} from '../Tappable';
+import {ThemedText} from '../ThemedText';
+
+export const PaddockRow = memo(function PaddockRow({
+  row: {subjectType, id, name, detail, number},
+}) {
+  const navigation = useNavigation();
+  return (
+    <View style={columns.row}>
+      <Tappable
+        label={spoken(
+          name,
+          Number.isInteger(number) && `number ${number}`,
+          detail,
+        )}
+        onPress={() => navigation.navigate(subjectType, {id})}
+        style={styles.link}
+      >
+        {subjectType === 'driver' && (
+          <ThemedText variant="number" tone="accent" style={styles.number}>
+            {number}
+          </ThemedText>
+        )}
+        <View style={columns.name}>
+          <ThemedText variant="strong">{name}</ThemedText>
+          <ThemedText variant="caption" tone="muted">
+            {detail}
+          </ThemedText>
+        </View>
+      </Tappable>
+      <FavouriteStar subjectType={subjectType} id={id} name={name} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 56,
+    paddingVertical: 9,
+  },
+  number: {minWidth: 28},
+});

@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import {ThemedText} from '../ThemedText';
+import {columns} from './columns';
+
+/** `cells` maps each heading after the position to its column. Rows read themselves aloud, so this is for the eye only. */
+export function TableHeading({cells}) {
+  return (
+    <View aria-hidden style={[columns.row, styles.row]}>
+      {Object.entries({Pos: 'position', ...cells}).map(([heading, column]) => (
+        <ThemedText
+          key={heading}
+          variant="tiny"
+          tone="muted"
+          style={columns[column]}
+        >
+          {heading}
+        </ThemedText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingVertical: 8}});

@@ -1,0 +1,25 @@
+import {PixelRatio, StyleSheet} from 'react-native';
+import {colours, LARGEST_TEXT_SCALE} from '../../constants/theme';
+
+// Room for the longest surname at the phone's text size.
+const NAME_WIDTH = 96 * Math.min(PixelRatio.getFontScale(), LARGEST_TEXT_SCALE);
+
+/** Shared by a table's heading and its rows, so that they line up. With large text a row wraps. */
+export const columns = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    rowGap: 4,
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.rule,
+  },
+  position: {minWidth: 24},
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: NAME_WIDTH, gap: 2},
+  stacked: {alignItems: 'flex-end', gap: 2},
+  narrow: {minWidth: 28, textAlign: 'right'},
+  wide: {minWidth: 46, textAlign: 'right'},
+});

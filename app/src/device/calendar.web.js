@@ -1,0 +1,18 @@
+export const HAS_CALENDAR = false;
+
+export const hasPermission = async () => false;
+
+function needsPhone() {
+  throw new Error('A browser has no device calendar');
+}
+
+export {
+  needsPhone as askPermission,
+  needsPhone as createEntry,
+  needsPhone as deleteEntry,
+  needsPhone as entriesBetween,
+  needsPhone as findEntry,
+  needsPhone as openSystemSettings,
+  needsPhone as updateEntry,
+  needsPhone as writableCalendars,
+};

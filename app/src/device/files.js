@@ -1,0 +1,44 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  moveFile,
+  readdir,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+
+const pathsOf = name =>
+  ['', '.new', '.old'].map(
+    ending => `${DocumentDirectoryPath}/${name}${ending}`,
+  );
+
+export const listFiles = async () =>
+  (await readdir(DocumentDirectoryPath)).map(name =>
+    name.replace(/\.(new|old)$/, ''),
+  );
+
+/** The newest copy that `parse` accepts without throwing, or null. */
+export async function readNewest(name, parse) {
+  for (const path of pathsOf(name)) {
+    try {
+      return parse(await readFile(path, 'utf8'));
+    } catch {
+      // Missing or broken: a copy from a write that was cut short may be whole.
+    }
+  }
+  return null;
+}
+
+/** iOS refuses to move onto an existing file, so the current one steps aside first. One call at a time for each name. */
+export async function replaceFile(name, text) {
+  const [current, next, previous] = pathsOf(name);
+  await writeFile(next, text, 'utf8');
+  if (await exists(current)) {
+    if (await exists(previous)) {
+      await unlink(previous);
+    }
+    await moveFile(current, previous);
+  }
+  await moveFile(next, current);
+}

@@ -1,0 +1,2 @@
+export const mapsPlatform = () =>
+  /android/i.test(window.navigator.userAgent) ? 'android' : 'ios';

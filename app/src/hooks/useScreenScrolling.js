@@ -1,0 +1,24 @@
+import {useMemo, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {GUTTER} from '../constants/theme';
+import {refresh} from '../store/refresh';
+import {useTabBarHeight} from './useTabBarHeight';
+
+/** What every scrolling screen needs: room to clear the tab bar, and pull-down to refresh. */
+export function useScreenScrolling() {
+  const dispatch = useDispatch();
+  const tabBarHeight = useTabBarHeight();
+  const [refreshing, setRefreshing] = useState(false);
+  const contentContainerStyle = useMemo(
+    () => ({paddingHorizontal: GUTTER, paddingBottom: tabBarHeight + 24}),
+    [tabBarHeight],
+  );
+
+  async function onRefresh() {
+    setRefreshing(true);
+    await dispatch(refresh());
+    setRefreshing(false);
+  }
+
+  return {contentContainerStyle, refreshing, onRefresh};
+}

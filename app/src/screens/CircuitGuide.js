@@ -1,0 +1,64 @@
+import {useWindowDimensions} from 'react-native';
+import {useSelector} from 'react-redux';
+import {CircuitGallery} from '../components/circuit/CircuitGallery';
+import {OpenInMaps} from '../components/circuit/OpenInMaps';
+import {FeatureCard} from '../components/FeatureCard';
+import {Figures} from '../components/Figures';
+import {GroupLabel} from '../components/GroupLabel';
+import {NotFound} from '../components/layout/NotFound';
+import {ScrollScreen} from '../components/layout/ScrollScreen';
+import {Facts} from '../components/profile/Facts';
+import {selectSeason} from '../store/selectors/season';
+import {durationText, joined, placeText} from '../utils/wording';
+
+// On a shorter screen, or with larger text, the button goes above the figures to stay in view.
+const ROOMY_HEIGHT = 780;
+
+const lapRecordText = ({lapRecordMs, lapRecordDriver, lapRecordYear}) =>
+  lapRecordMs === null
+    ? 'No lap record yet'
+    : joined(durationText(lapRecordMs), lapRecordDriver, lapRecordYear);
+
+export function CircuitGuide({route}) {
+  const circuit = useSelector(selectSeason).circuitsById.get(route.params.id);
+  const {height, fontScale} = useWindowDimensions();
+  if (!circuit) {
+    return <NotFound what="Circuit" />;
+  }
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
+  const figures = (
+    <Figures
+      onDark
+      figures={{
+        'Length, km': circuit.lengthKm?.toFixed(3),
+        Laps: circuit.laps,
+        'Race distance, km': circuit.raceDistanceKm?.toFixed(3),
+      }}
+    />
+  );
+  return (
+    <ScrollScreen>
+      <FeatureCard
+        picture={
+          <CircuitGallery
+            circuit={circuit}
+            height={Math.round(height * (roomy ? 0.3 : 0.25))}
+          />
+        }
+        title={circuit.name}
+        below={placeText(circuit)}
+      >
+        {roomy && figures}
+        <OpenInMaps circuit={circuit} />
+        {!roomy && figures}
+      </FeatureCard>
+      <GroupLabel>History</GroupLabel>
+      <Facts
+        facts={{
+          'Lap record': lapRecordText(circuit),
+          'First held': circuit.firstHeld,
+        }}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import {useSelector} from 'react-redux';
+import {GroupLabel} from '../components/GroupLabel';
+import {HelmetGlyph} from '../components/icons';
+import {NotFound} from '../components/layout/NotFound';
+import {ScrollScreen} from '../components/layout/ScrollScreen';
+import {Facts} from '../components/profile/Facts';
+import {ProfileHeading} from '../components/profile/ProfileHeading';
+import {SeasonStatistics} from '../components/profile/SeasonStatistics';
+import {MenuRow} from '../components/settings/MenuRow';
+import {selectSeason} from '../store/selectors/season';
+import {longDateText} from '../utils/localTime';
+import {fullName, joined} from '../utils/wording';
+
+export function DriverProfile({route, navigation}) {
+  const {driversById, teamsById} = useSelector(selectSeason);
+  const driver = driversById.get(route.params.id);
+  if (!driver) {
+    return <NotFound what="Driver" />;
+  }
+  const team = teamsById.get(driver.teamId);
+  const hasNoSeat =
+    team?.driverIds.length > 0 && !team.driverIds.includes(driver.id);
+  return (
+    <ScrollScreen>
+      <ProfileHeading
+        subjectType="driver"
+        id={driver.id}
+        name={fullName(driver)}
+        above={joined(
+          driver.number !== null && `No. ${driver.number}`,
+          driver.code,
+        )}
+        picture={driver.photoUrl}
+        Placeholder={HelmetGlyph}
+        figures={{
+          Titles: driver.titles,
+          Wins: driver.wins,
+          Podiums: driver.podiums,
+          Poles: driver.poles,
+          Starts: driver.starts,
+        }}
+      />
+      <GroupLabel>Profile</GroupLabel>
+      {team && (
+        <MenuRow
+          name={team.name}
+          detail={hasNoSeat ? 'Team · no race seat at present' : 'Team'}
+          onPress={() => navigation.navigate('team', {id: team.id})}
+        />
+      )}
+      <Facts
+        facts={{
+          Nationality: driver.nationality,
+          Born: driver.birthDate && longDateText(driver.birthDate),
+          'Previous teams': driver.previousTeams.join(', ') || 'None',
+        }}
+      />
+      <SeasonStatistics subjectType="driver" id={driver.id} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {GroupLabel} from '../components/GroupLabel';
+import {ScreenTitle} from '../components/layout/ScreenTitle';
+import {ScrollScreen} from '../components/layout/ScrollScreen';
+import {SegmentedChoice} from '../components/SegmentedChoice';
+import {AlertStepper} from '../components/settings/AlertStepper';
+import {CalendarChoice} from '../components/settings/CalendarChoice';
+import {ChoiceRow} from '../components/settings/MenuRow';
+import {RemoveSynced} from '../components/settings/RemoveSynced';
+import {SYNC_GROUPS} from '../constants/syncGroups';
+import {selectClock} from '../store/selectors/season';
+import {settingsChanged} from '../store/settingsSlice';
+
+const CLOCKS = {'24h': '24-hour', '12h': '12-hour'};
+
+export function FanSettings() {
+  const dispatch = useDispatch();
+  const {syncTypes, calendarId, alertMinutes} = useSelector(
+    state => state.settings,
+  );
+  const clock = useSelector(selectClock);
+  const setter = name => value => dispatch(settingsChanged({[name]: value}));
+  const toggle = id =>
+    setter('syncTypes')(
+      syncTypes.includes(id)
+        ? syncTypes.filter(other => other !== id)
+        : [...syncTypes, id],
+    );
+  return (
+    <ScrollScreen>
+      <ScreenTitle
+        title="Settings"
+        below="Changes reach your calendar at the next sync."
+      />
+      <GroupLabel>Clock</GroupLabel>
+      <SegmentedChoice
+        label="Clock"
+        options={CLOCKS}
+        value={clock}
+        onChange={setter('clock')}
+      />
+      <GroupLabel>Sessions to sync</GroupLabel>
+      {SYNC_GROUPS.map(({id, name, detail}) => (
+        <ChoiceRow
+          key={id}
+          role="checkbox"
+          name={name}
+          detail={detail}
+          chosen={syncTypes.includes(id)}
+          onPress={() => toggle(id)}
+        />
+      ))}
+      <GroupLabel>Alert</GroupLabel>
+      <AlertStepper minutes={alertMinutes} onChange={setter('alertMinutes')} />
+      <GroupLabel>Calendar to sync to</GroupLabel>
+      <CalendarChoice calendarId={calendarId} onChange={setter('calendarId')} />
+      <RemoveSynced />
+    </ScrollScreen>
+  );
+}

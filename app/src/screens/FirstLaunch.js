@@ -1,0 +1,54 @@
+import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {FeatureCard} from '../components/FeatureCard';
+import {PillButton} from '../components/PillButton';
+import {ThemedText} from '../components/ThemedText';
+import {colours, GUTTER} from '../constants/theme';
+import {refresh} from '../store/refresh';
+
+export function FirstLaunch() {
+  const dispatch = useDispatch();
+  const {restored, refreshing, syncMeta} = useSelector(state => state.season);
+  const failed = !refreshing && syncMeta.lastError !== null;
+  return (
+    <ScrollView
+      role="main"
+      style={styles.page}
+      contentContainerStyle={styles.centred}
+    >
+      {restored && failed && (
+        <FeatureCard
+          above="Formula 1 Calendar"
+          title="Connect once to download the season"
+          below="After that, times, results and standings work offline."
+        >
+          <PillButton label="Retry" onPress={() => dispatch(refresh())} />
+        </FeatureCard>
+      )}
+      {restored && !failed && (
+        <ActivityIndicator
+          aria-label="Downloading"
+          size="large"
+          color={colours.accent}
+        />
+      )}
+      {restored && (
+        <ThemedText variant="detail" tone="muted" style={styles.note}>
+          {failed ? syncMeta.lastError : 'Downloading the season…'}
+        </ThemedText>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {backgroundColor: colours.page},
+  centred: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 16,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 64,
+  },
+  note: {textAlign: 'center'},
+});

@@ -1,0 +1,125 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {SESSION_TYPES} from '../../../core/sessionTypes.js';
+import {EmptyState} from '../components/EmptyState';
+import {FeedAge} from '../components/FeedAge';
+import {ListScreen} from '../components/layout/ListScreen';
+import {NotFound} from '../components/layout/NotFound';
+import {ScreenTitle} from '../components/layout/ScreenTitle';
+import {PillButton} from '../components/PillButton';
+import {STATUS_LOOKS} from '../components/StatusChip';
+import {ProjectedRow} from '../components/tables/ProjectedRow';
+import {RunningRow} from '../components/tables/RunningRow';
+import {useLiveFeed} from '../hooks/useLiveFeed';
+import {describeLive} from '../store/selectors/live';
+import {
+  selectSeason,
+  selectSession,
+  selectStatuses,
+} from '../store/selectors/season';
+import {joined} from '../utils/wording';
+
+const WITHOUT_ROWS = {
+  loading: {title: 'Loading the running order…'},
+  failed: {
+    title: 'Live data needs a connection',
+    advice: 'It comes back by itself when you are online.',
+  },
+  ready: {
+    title: 'No live data yet',
+    advice: 'The running order appears here when the feed starts.',
+  },
+  finished: {
+    title: 'Results not yet available',
+    advice: 'This session is over, and had no live data.',
+  },
+  cancelled: {
+    title: 'This session was cancelled',
+    advice: 'It has no live data.',
+  },
+};
+
+function toItems({order, drivers, teams}, finished) {
+  const mark = finished ? null : 'Provisional';
+  const table = (kind, text, rows) =>
+    rows.length > 0
+      ? [
+          {kind: 'label', key: text, text},
+          ...rows.map(row => ({kind, key: `${text} ${row.id}`, row})),
+        ]
+      : [];
+  return [
+    ...table('running', 'Running order', order),
+    ...table('projected', joined("Drivers' standings", mark), drivers),
+    ...table('projected', joined("Constructors' standings", mark), teams),
+  ];
+}
+
+function lapText(session, lap) {
+  const scheduledLaps = session.type === 'RACE' && session.event.circuit?.laps;
+  return (
+    lap > 0 &&
+    SESSION_TYPES[session.type].format === 'race' &&
+    `Lap ${lap}${scheduledLaps >= lap ? ` of ${scheduledLaps}` : ''}`
+  );
+}
+
+function LiveSession({session, navigation}) {
+  const season = useSelector(selectSeason);
+  const status = useSelector(selectStatuses).get(session.id);
+  const over = status === 'finished' || status === 'cancelled';
+  const {state, rows} = useLiveFeed(session, over);
+  const live = useMemo(
+    () => describeLive(season, session, rows),
+    [season, session, rows],
+  );
+  const hasOrder = live.order.length > 0 && status !== 'cancelled';
+  const items = useMemo(
+    () => (hasOrder ? toItems(live, over) : []),
+    [hasOrder, live, over],
+  );
+  // Rows can arrive before the season's next refresh says that the session has started.
+  const statusName = STATUS_LOOKS[hasOrder && !over ? 'live' : status].name;
+  return (
+    <ListScreen
+      header={
+        <ScreenTitle
+          above={session.event.name}
+          title={SESSION_TYPES[session.type].name}
+          below={joined(statusName, lapText(session, live.lap))}
+        >
+          {hasOrder && !over && <FeedAge rows={rows} />}
+          {hasOrder && session.results.length > 0 && (
+            <PillButton
+              compact
+              label="See the full results"
+              onPress={() => navigation.navigate('results', {id: session.id})}
+            />
+          )}
+        </ScreenTitle>
+      }
+      items={items}
+      renderRow={({kind, row}) =>
+        kind === 'running' ? (
+          <RunningRow row={row} />
+        ) : (
+          <ProjectedRow row={row} />
+        )
+      }
+      empty={
+        <EmptyState
+          {...WITHOUT_ROWS[over && state === 'ready' ? status : state]}
+        />
+      }
+    />
+  );
+}
+
+export function LiveTiming({route, navigation}) {
+  const session = useSelector(state => selectSession(state, route.params.id));
+  return session ? (
+    <LiveSession key={session.id} session={session} navigation={navigation} />
+  ) : (
+    <NotFound what="Session" />
+  );
+}

@@ -1,0 +1,36 @@
+import {indexById} from '../../../../core/collections.js';
+import {entriesBetween, findEntry} from '../../device/calendar';
+import {sessionIdInNotes} from '../../utils/planCalendarChanges';
+
+// An id alone proves nothing: after the calendar's storage is reset it can be another entry's.
+function ownerOf(entry, link) {
+  const asWritten =
+    link?.written?.title === entry.title &&
+    link?.written?.start === entry.start;
+  return (
+    sessionIdInNotes(entry.notes) ?? (asWritten ? link.sessionId : undefined)
+  );
+}
+
+/** The entries that the app made in `calendars`, found by their notes between two instants and by `links` anywhere. */
+export async function findOwnEntries({from, to, links, calendars}) {
+  const entries = indexById(await entriesBetween(from, to));
+  const linksByEntry = new Map(
+    links
+      .filter(link => link.deviceEventId)
+      .map(link => [link.deviceEventId, link]),
+  );
+  for (const id of linksByEntry.keys()) {
+    const entry = entries.get(id) ?? (await findEntry(id));
+    if (entry) {
+      entries.set(id, entry);
+    }
+  }
+  const writable = indexById(calendars);
+  return [...entries.values()]
+    .map(entry => ({
+      ...entry,
+      sessionId: ownerOf(entry, linksByEntry.get(entry.id)),
+    }))
+    .filter(entry => entry.sessionId && writable.has(entry.calendarId));
+}

@@ -1,0 +1,52 @@
+import {indexBy} from '../../../../core/collections.js';
+import {finishCode} from '../../../../core/results.js';
+import {
+  computeStandings,
+  standingsCoverage,
+} from '../../../../core/standings.js';
+import {coverageText} from '../../utils/wording';
+import {describeDriver, describeTeam} from './competitors';
+import {derive, selectSeason, selectStatuses} from './season';
+
+export const withNames = (season, {drivers, teams}) => ({
+  drivers: drivers.map(row => ({...row, ...describeDriver(season, row.id)})),
+  teams: teams.map(row => ({...row, ...describeTeam(season, row.id)})),
+});
+
+export const selectStandings = derive([selectSeason], season =>
+  withNames(season, computeStandings(season.pointsSessions)),
+);
+
+export const selectCoverage = derive(
+  [selectSeason, selectStatuses],
+  (season, statuses) =>
+    coverageText(
+      standingsCoverage(
+        season,
+        session => statuses.get(session.id) === 'finished',
+      ),
+      season.finalRound,
+    ),
+);
+
+/** A column for each Grand Prix with results. The totals are the standings', so they include sprints. */
+export const selectMatrix = derive(
+  [selectSeason, selectStandings],
+  (season, {drivers}) => {
+    const races = season.pointsSessions.filter(
+      session => session.type === 'RACE' && session.results.length > 0,
+    );
+    const finishes = races.map(race =>
+      indexBy(race.results, result => result.driverId),
+    );
+    return {
+      rounds: races.map(race => race.event),
+      rows: drivers.map(row => ({
+        ...row,
+        cells: finishes.map(byDriver =>
+          byDriver.has(row.id) ? finishCode(byDriver.get(row.id)) : null,
+        ),
+      })),
+    };
+  },
+);

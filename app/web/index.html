@@ -1,0 +1,40 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <meta name="color-scheme" content="only light" />
+    <link rel="icon" href="../icon.svg" />
+    <title>Formula 1 Calendar</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #e9e9ec;
+      }
+      #root {
+        display: flex;
+        margin: 0 auto;
+        background: #fff;
+      }
+      /* Any window but a turned phone shows the app at a phone's width. */
+      @media (min-height: 501px) {
+        #root {
+          max-width: 430px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>
