@@ -43,7 +43,9 @@ export function readDrivers(
 export function readTeams(f1db, ids, {year, cars, places, careers}) {
   return [...ids].map(id => {
     const car = cars.findLast(entered => entered.constructorId === id) ?? {};
-    const named = (kind, partId) => (partId ? f1db.lookUp(kind, partId) : {});
+    // F1DB renames parts during a season, and one unknown name must not stop an import.
+    const named = (kind, partId) =>
+      f1db.exists(`${kind}/${partId}.yml`) ? f1db.lookUp(kind, partId) : {};
     const {firstYear, figures} = careerOf(careers, 'team', id);
     return {
       id,

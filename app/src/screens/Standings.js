@@ -42,7 +42,7 @@ function Tables({championship, onChoose}) {
             <TableHeading
               cells={{
                 [championship === 'drivers' ? 'Driver' : 'Team']: 'name',
-                Wins: 'narrow',
+
                 Points: 'wide',
               }}
             />

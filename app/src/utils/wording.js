@@ -8,6 +8,7 @@ const REGIONAL_INDICATOR_A = 0x1f1e6;
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** A control's label. Voice control needs the visible words in their order, so added words go before or after them. */
 export const spoken = (...parts) =>
   parts.filter(part => part && part !== UNKNOWN).join(', ');
 

@@ -30,7 +30,7 @@ export function AgendaRow({
         </ThemedText>
       </View>
       <Tappable
-        label={spoken(spokenTitle, detail, time, name)}
+        label={spoken(spokenTitle, time, detail, name)}
         onPress={onPress}
         style={styles.card}
       >

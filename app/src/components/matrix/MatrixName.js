@@ -25,7 +25,7 @@ export const MatrixName = memo(function MatrixName({row, rounds}) {
     <Tappable
       label={spoken(
         `Position ${row.position}`,
-        row.name,
+        row.shortName,
         starred && 'favourite',
         counted(row.points, 'point'),
         ...finishes,

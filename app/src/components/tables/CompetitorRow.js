@@ -29,9 +29,9 @@ export function CompetitorRow({
       label={spoken(
         position && `Position ${position}`,
         name,
-        starred && 'favourite',
         detail,
         ...facts,
+        starred && 'favourite',
       )}
       onPress={() => navigation.navigate(subjectType, {id})}
       style={[columns.row, styles.row, starred && styles.starred]}

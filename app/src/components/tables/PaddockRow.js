@@ -15,8 +15,8 @@ export const PaddockRow = memo(function PaddockRow({
     <View style={columns.row}>
       <Tappable
         label={spoken(
+          Number.isInteger(number) && `Number ${number}`,
           name,
-          Number.isInteger(number) && `number ${number}`,
           detail,
         )}
         onPress={() => navigation.navigate(subjectType, {id})}

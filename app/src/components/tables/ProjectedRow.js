@@ -9,8 +9,12 @@ function movement(placesGained) {
   }
   const places = Math.abs(placesGained);
   return placesGained > 0
-    ? {sign: `▲${places}`, tone: 'good', said: `up ${places}`}
-    : {sign: `▼${places}`, tone: 'bad', said: `down ${places}`};
+    ? {sign: `▲${places}`, tone: 'good', said: `up ${counted(places, 'place')}`}
+    : {
+        sign: `▼${places}`,
+        tone: 'bad',
+        said: `down ${counted(places, 'place')}`,
+      };
 }
 
 export function ProjectedRow({row}) {
@@ -20,7 +24,10 @@ export function ProjectedRow({row}) {
       ? ''
       : `${row.pointsGained > 0 ? '+' : ''}${row.pointsGained}`;
   return (
-    <CompetitorRow {...row} facts={[counted(row.points, 'point'), gain, said]}>
+    <CompetitorRow
+      {...row}
+      facts={[sign, gain, counted(row.points, 'point'), said]}
+    >
       <ThemedText variant="caption" tone={tone} style={columns.narrow}>
         {sign}
       </ThemedText>

@@ -55,19 +55,17 @@ export const ResultRow = memo(function ResultRow({result, driver, format}) {
           ms,
         ])
       : [];
-  const spokenTimes = times
-    .filter(([, ms]) => ms !== null)
-    .map(([part, ms]) => `${part} ${durationText(ms)}`);
+  const spokenTimes = times.map(([part, ms]) => `${part} ${durationText(ms)}`);
   return (
     <CompetitorRow
       {...driver}
       position={result.position}
       facts={[
-        ...spokenTimes,
         figure,
         gap,
         laps,
         status,
+        ...spokenTimes,
         format === 'race' && counted(result.points, 'point'),
       ]}
       below={times.length > 0 && <QualifyingTimes times={times} />}

@@ -8,10 +8,10 @@ export const StandingRow = memo(function StandingRow({row}) {
   return (
     <CompetitorRow
       {...row}
-      facts={[counted(row.points, 'point'), counted(row.wins, 'win')]}
+      facts={[counted(row.wins, 'win'), counted(row.points, 'point')]}
     >
       <ThemedText variant="caption" tone="muted" style={columns.narrow}>
-        {row.wins}
+        {counted(row.wins, 'win')}
       </ThemedText>
       <ThemedText variant="number" style={columns.wide}>
         {row.points}

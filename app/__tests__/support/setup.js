@@ -1,0 +1,55 @@
+import {AppState, Dimensions, Linking, Platform} from 'react-native';
+import {phone, resetPhone} from './phone';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./filesDouble'));
+jest.mock('react-native-calendar-events', () => require('./calendarDouble'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/blur', () => ({BlurView: 'BlurView'}));
+jest.mock('react-native-fast-image', () => 'FastImage');
+jest.mock('react-native-orientation-locker', () => ({
+  addOrientationListener() {},
+  removeOrientationListener() {},
+}));
+jest.mock('react-native-localize', () => {
+  const state = require('./phone').phone;
+  return {
+    getTimeZone: () => state.zone,
+    uses24HourClock: () => state.uses24HourClock,
+  };
+});
+
+// A window tall enough that a list draws all of its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = height => () => ({x: 0, y: 0, width: 390, height});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(20000),
+    measureFirstChildLayout: box(0),
+    measureItemLayout: box(50),
+  };
+});
+
+if (Platform.OS !== global.TESTED_PLATFORM) {
+  throw new Error(`React Native was loaded for ${Platform.OS}`);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetPhone();
+  AppState.currentState = 'active';
+  Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
+  Linking.openURL.mockReset().mockResolvedValue(true);
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  if (phone.crashed) {
+    throw new Error(`The app would have crashed on ${phone.crashed}`);
+  }
+});

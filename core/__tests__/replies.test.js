@@ -1,0 +1,110 @@
+import * as v from 'valibot';
+import {resultOf, seasonFrom} from '../../test/seasons.js';
+import {instant} from '../fields.js';
+import {readLiveReply, readSeasonReply} from '../replies.js';
+
+const starter = seasonFrom();
+
+function read(change) {
+  const reply = starter.reply();
+  const skipped = [];
+  change(reply);
+  return {
+    content: readSeasonReply(reply, reason => skipped.push(reason)),
+    skipped,
+  };
+}
+
+test("the backend's reply is read whole", () => {
+  const {content, skipped} = read(() => {});
+  expect(skipped).toEqual([]);
+  expect(content).toMatchObject({...starter.reply(), season: {year: 2026}});
+});
+
+test('bad records are skipped and logged, and their neighbours stay', () => {
+  const {content, skipped} = read(reply => {
+    reply.sessions[114].startUtc = '2026-12-06T13:00:00';
+    reply.drivers.push(null, 7, {id: 'nameless'});
+    reply.circuits[0].lat = 91;
+  });
+  expect([
+    content.sessions.length,
+    content.circuits.length,
+    content.drivers.length,
+  ]).toEqual([114, 22, starter.reply().drivers.length]);
+  expect(skipped).toHaveLength(5);
+  expect(skipped[0]).toMatch(
+    /session 2026-abu-dhabi-race: startUtc has no time zone/,
+  );
+});
+
+test('a repeated record counts once, and an unknown field is ignored', () => {
+  const {content} = read(reply => {
+    reply.results.push({...reply.results[0], points: 99});
+    reply.events.push(reply.events[0]);
+    reply.events[0].sponsor = 'anyone';
+  });
+  expect(content).toEqual(read(() => {}).content);
+});
+
+test("a result with no team or points takes its driver's team and the table's points", () => {
+  const {content} = read(reply => {
+    reply.results = reply.results.map(
+      ({teamId: _team, points: _points, ...result}) => result,
+    );
+  });
+  expect(resultOf(content, '2026-china-race', 'kimi-antonelli')).toMatchObject({
+    teamId: 'mercedes',
+    points: 25,
+  });
+});
+
+test.each([
+  ['<html>Sign in</html>'],
+  [null],
+  [[]],
+  [{}],
+  [{season: {year: 2026}, events: []}],
+  [{...starter.reply(), events: [{}]}],
+])('what is no season is refused (%#)', reply => {
+  expect(() => readSeasonReply(reply, () => {})).toThrow(
+    /not a season|no readable schedule/,
+  );
+});
+
+test('live rows are sorted, and a bad one is skipped', () => {
+  const rows = readLiveReply(
+    [
+      {driverId: 'b', position: 2},
+      {driverId: 'c', position: 'x'},
+      {driverId: 'a', position: 1},
+    ],
+    () => {},
+  );
+  expect(rows.map(row => row.driverId)).toEqual(['a', 'b']);
+  expect(() => readLiveReply('<html>', () => {})).toThrow(
+    'not a running order',
+  );
+});
+
+test.each([
+  '2026-09-06T13:00:00Z',
+  '2026-09-06T13:00:00.000Z',
+  '2026-09-06 13:00z',
+  '2026-09-06T15:00+02:00',
+  '2026-09-06 18:45:00 +0545',
+  '2026-09-06T08:00:00-05',
+])('%s is 13:00 UTC', text => {
+  expect(v.parse(instant, text)).toBe('2026-09-06T13:00:00Z');
+});
+
+test.each([
+  '2026-02-30T13:00:00Z',
+  '2026-09-06T25:00:00Z',
+  '06/09/2026 13:00Z',
+  '2026-09-06',
+  '',
+  1788699600000,
+])('%p is no time', text => {
+  expect(() => v.parse(instant, text)).toThrow('must be a date and time');
+});

@@ -1,0 +1,57 @@
+import {eventStatus, sessionStatus} from '../status.js';
+import {DAY, HOUR} from '../time.js';
+
+const session = fields => ({
+  start: 100 * HOUR,
+  end: 102 * HOUR,
+  status: null,
+  cancelled: false,
+  results: [],
+  ...fields,
+});
+
+test.each([
+  ['no status, before the start', {}, 99.9, 99, 'scheduled'],
+  ['no status, at the start', {}, 100, 99, 'live'],
+  ['no status, at the planned end', {}, 102, 99, 'finished'],
+  ['a late start', {status: 'scheduled'}, 101, 101, 'scheduled'],
+  ['a red-flagged race', {status: 'live'}, 104, 104, 'live'],
+  ['a cached "live" under six hours old', {status: 'live'}, 106, 101, 'live'],
+  ['a cached "live" six hours old', {status: 'live'}, 107, 101, 'finished'],
+  [
+    'an old "scheduled" after the end',
+    {status: 'scheduled'},
+    103,
+    50,
+    'finished',
+  ],
+  ['results', {status: 'live', results: [{}]}, 101, 101, 'finished'],
+  ['a cancellation', {cancelled: true, results: [{}]}, 200, 0, 'cancelled'],
+])('session: %s', (_name, fields, now, syncedAt, status) => {
+  expect(sessionStatus(session(fields), now * HOUR, syncedAt * HOUR)).toBe(
+    status,
+  );
+});
+
+const day = date => Date.parse(`2026-09-${date}`) / DAY;
+
+test.each([
+  ['the Sunday before', '06', ['scheduled'], 'upcoming'],
+  ['the Monday before', '07', ['scheduled'], 'thisWeekend'],
+  ['between sessions', '12', ['finished', 'scheduled'], 'thisWeekend'],
+  ['in a session', '12', ['live', 'scheduled'], 'live'],
+  ['after the last', '13', ['finished', 'finished'], 'completed'],
+  ['the race cancelled', '13', ['finished', 'cancelled'], 'completed'],
+  ['every session cancelled', '01', ['cancelled'], 'cancelled'],
+  ['no sessions, dates past', '14', [], 'completed'],
+])('event of 11 to 13 September: %s', (_name, today, statuses, status) => {
+  expect(
+    eventStatus({
+      cancelled: false,
+      statuses,
+      firstDay: day('11'),
+      lastDay: day('13'),
+      today: day(today),
+    }),
+  ).toBe(status);
+});

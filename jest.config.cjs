@@ -1,0 +1,52 @@
+const transform = {
+  '\\.[mc]?(js|ts|tsx)$': [
+    'babel-jest',
+    {
+      presets: ['module:@react-native/babel-preset'],
+      configFile: false,
+      babelrc: false,
+    },
+  ],
+};
+
+const onNode = (displayName, ...folders) => ({
+  displayName,
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+        configFile: false,
+        babelrc: false,
+      },
+    ],
+  },
+  testMatch: folders.map(folder => `<rootDir>/${folder}/__tests__/*.test.js`),
+  globalSetup: '<rootDir>/test/globalSetup.js',
+});
+
+// These are published only as ES modules or JSX.
+const NEEDS_TRANSFORM =
+  '(jest-)?react-native.*|@react-native.*|@react-navigation|@shopify|@reduxjs|react-redux|immer|standard-navigation';
+
+const onPhone = platform => ({
+  displayName: platform,
+  preset: 'react-native',
+  globals: {TESTED_PLATFORM: platform},
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  transform,
+  transformIgnorePatterns: [`node_modules/(?!(${NEEDS_TRANSFORM})/)`],
+  testMatch: ['<rootDir>/app/__tests__/*.test.js'],
+  globalSetup: '<rootDir>/test/globalSetup.js',
+  setupFilesAfterEnv: ['<rootDir>/app/__tests__/support/setup.js'],
+});
+
+module.exports = {
+  testTimeout: 90000,
+  projects: [
+    onNode('node', 'core', 'server'),
+    onPhone('ios'),
+    onPhone('android'),
+    onNode('browser', 'app/web'),
+  ],
+};

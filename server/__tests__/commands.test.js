@@ -1,0 +1,168 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {backendForTests, runCommand} from '../../test/backend.js';
+import {makeScratchFolder} from '../../test/realData.js';
+import {byId, finishing, starterSource} from '../../test/seasons.js';
+
+const backend = backendForTests();
+const empty = backendForTests({empty: true});
+
+function saved(content) {
+  const file = path.join(makeScratchFolder(), 'my edit.yml');
+  fs.writeFileSync(file, content);
+  return file;
+}
+
+test('edit takes a file as Windows saves it, and says what changed', async () => {
+  const file = saved(
+    '\ufeff# Later start\r\nsessions:\r\n  - id: 2026-italy-race\r\n    startUtc: 2026-09-06 16:00:00+02:00\r\n',
+  );
+  expect(await backend.run(['edit', '2026', file])).toEqual({
+    code: 0,
+    stdout:
+      'changed session 2026-italy-race: startUtc "2026-09-06T13:00:00Z" → "2026-09-06T14:00:00Z", revision 1 → 2\n2026: 1 change.\n',
+    stderr: '',
+  });
+  expect((await backend.run(['edit', '2026', file])).stdout).toBe(
+    '2026: nothing changed.\n',
+  );
+});
+
+test.each([
+  [
+    'a time with no zone',
+    'sessions: [{id: 2026-italy-race, startUtc: 2026-09-06T14:00:00}]',
+    /session 2026-italy-race: startUtc has no time zone/,
+  ],
+  [
+    'broken YAML',
+    'sessions:\n  - id: a\n startUtc: b',
+    /is not valid YAML or JSON/,
+  ],
+  ['a repeated key', 'teams: []\nteams: []', /duplicated/],
+  ['aliases', 'a: &a [1]\nb: *a', /alias/i],
+  ['UTF-16', Buffer.from('\ufeffteams: []', 'utf16le'), /is not UTF-8/],
+  ['nothing in it', '# to do\n', /is empty/],
+  ['too much in it', ' '.repeat(17 * 2 ** 20), /over the limit of 16 MB/],
+])(
+  'edit refuses a file with %s, and names it',
+  async (_name, content, message) => {
+    const file = saved(content);
+    const {code, stderr} = await backend.run(['edit', '2026', file]);
+    expect([code, stderr.startsWith(`${file}: `), stderr]).toEqual([
+      1,
+      true,
+      expect.stringMatching(message),
+    ]);
+  },
+);
+
+test('live reads standard input', async () => {
+  const {stdout} = await backend.run(
+    ['live', '2026-spain-race', '-'],
+    '- {driverId: lando-norris, position: 1, lap: 3}',
+  );
+  expect(stdout).toBe('2026-spain-race: running order replaced, 1 car.\n');
+  expect(
+    (await backend.request('GET', '/live/2026-spain-race')).body,
+  ).toMatchObject([{driverId: 'lando-norris', lap: 3}]);
+});
+
+test('a command says when it has no token, no backend or no such season', async () => {
+  const stopped = await runCommand(['export', '2026'], {
+    env: {...backend.env, PORT: '0'},
+  });
+  expect(stopped).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No backend answers'),
+  });
+  expect(
+    (
+      await runCommand(['export', '2026', '--url', backend.url], {
+        env: {DATA_DIR: makeScratchFolder()},
+      })
+    ).stderr,
+  ).toMatch(/no operator's token/);
+  expect(await backend.run(['export', '1999'])).toEqual({
+    code: 1,
+    stdout: '',
+    stderr: 'There is no season 1999\n',
+  });
+});
+
+test('export, then edit into an empty backend, gives the same season', async () => {
+  expect((await empty.request('GET', '/season/current')).status).toBe(404);
+  await backend.edit({
+    events: [{id: '2026-qatar', cancelled: true}],
+    results: finishing('2026-netherlands-race', ['lando-norris']),
+  });
+  const {stdout} = await backend.run(['export', '2026']);
+  expect(await empty.run(['edit', '2026', '-'], stdout)).toMatchObject({
+    code: 0,
+  });
+  expect(await empty.season('current')).toEqual({
+    ...(await backend.season()),
+    season: {year: 2026, published: true, updatedAt: expect.any(String)},
+  });
+  expect((await backend.run(['edit', '2026', '-'], stdout)).stdout).toBe(
+    '2026: nothing changed.\n',
+  );
+});
+
+test('the starter season counts as the first import', async () => {
+  const before = await backend.season();
+  expect((await backend.importSource(starterSource())).changes).toEqual([]);
+  expect(await backend.season()).toEqual(before);
+});
+
+test('a season typed in from nothing waits to be published, and shares only the flags', async () => {
+  const year = new Date().getFullYear() + 1;
+  const opener = id => ({
+    circuits: [
+      {id: 'melbourne', name: 'Albert Park', lat: -37.8497, lng: 144.9683},
+    ],
+    events: [
+      {
+        id: 'opener',
+        round: 1,
+        name: 'Australian Grand Prix',
+        circuitId: 'melbourne',
+      },
+    ],
+    sessions: [
+      {
+        id,
+        eventId: 'opener',
+        type: 'RACE',
+        startUtc: `${year}-03-07T04:00:00Z`,
+      },
+    ],
+  });
+  const before = await backend.season();
+  await expect(backend.edit(opener('2026-italy-race'), year)).rejects.toThrow(
+    'id is already used in 2026',
+  );
+  await backend.edit(opener('opener-race'), year);
+  expect(await backend.season('current')).toEqual(before);
+
+  await backend.edit(
+    {season: {published: true}, flags: [{id: 'red', meaning: 'Stop.'}]},
+    year,
+  );
+  expect((await backend.season('current')).sessions).toMatchObject([
+    {id: 'opener-race', durationMin: 120, revision: 1},
+  ]);
+  expect(byId((await backend.season()).flags, 'red').meaning).toBe('Stop.');
+
+  const gone = id => [{id, remove: true}];
+  await backend.edit(
+    {
+      season: {remove: true},
+      circuits: gone('melbourne'),
+      events: gone('opener'),
+      sessions: gone('opener-race'),
+    },
+    year,
+  );
+  expect((await backend.request('GET', `/season/${year}`)).status).toBe(404);
+});

@@ -1,0 +1,137 @@
+import {execSync} from 'node:child_process';
+import {once} from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {
+  newStorage,
+  POSTGRES_URL,
+  queryPostgres,
+  spawnBackend,
+  startBackend,
+} from '../../test/backend.js';
+import {makeScratchFolder} from '../../test/realData.js';
+import {byId, running} from '../../test/seasons.js';
+
+const started = [];
+async function start(options) {
+  started.push(await startBackend(options));
+  return started.at(-1);
+}
+afterEach(() => Promise.all(started.splice(0).map(backend => backend.stop())));
+
+async function eventually(check) {
+  for (let tries = 0; tries < 600 && !(await check()); tries++) {
+    await sleep(25);
+  }
+  expect(await check()).toBe(true);
+}
+
+const setLaps = laps => ({circuits: ['monza', 'baku'].map(id => ({id, laps}))});
+const lapsOn = async (backend, id = 'monza') =>
+  byId((await backend.season()).circuits, id).laps;
+
+test('kill -9 amid writes loses nothing acknowledged, and the starter overwrites nothing', async () => {
+  const first = await start();
+  let acknowledged = 100;
+  const writing = (async () => {
+    while (acknowledged < 900) {
+      await first.edit(setLaps(acknowledged + 1));
+      acknowledged += 1;
+    }
+  })().catch(() => {});
+  await eventually(() => acknowledged > 104);
+  await first.stop('SIGKILL');
+  await writing;
+
+  const second = await start({env: first.env});
+  const laps = await lapsOn(second);
+  expect([acknowledged, acknowledged + 1]).toContain(laps);
+  expect([await lapsOn(second, 'baku'), second.token]).toEqual([
+    laps,
+    first.token,
+  ]);
+});
+
+test('edits sent together all apply', async () => {
+  const backend = await start();
+  await Promise.all(
+    [121, 122, 123, 124].map(durationMin =>
+      backend.edit({sessions: [{id: '2026-italy-race', durationMin}]}),
+    ),
+  );
+  expect(
+    byId((await backend.season()).sessions, '2026-italy-race').revision,
+  ).toBe(5);
+});
+
+(POSTGRES_URL ? describe.skip : describe)('the embedded database', () => {
+  test('a second backend is refused, and the first goes on', async () => {
+    const first = await start();
+    await expect(start({env: first.env})).rejects.toThrow(
+      'Another backend is already using the database',
+    );
+    await first.edit(setLaps(7));
+    expect(await lapsOn(first)).toBe(7);
+  });
+
+  test('a first start that is killed leaves nothing in the way', async () => {
+    const env = {DATA_DIR: path.join(makeScratchFolder(), 'not/made/yet')};
+    const killed = spawnBackend(env);
+    await eventually(() =>
+      fs.existsSync(path.join(env.DATA_DIR, 'database.new')),
+    );
+    killed.kill('SIGKILL');
+    await once(killed, 'close');
+    expect(await lapsOn(await start({env}))).toBe(53);
+  });
+});
+
+(POSTGRES_URL ? describe : describe.skip)(
+  'several backends on PostgreSQL (npm run test:postgres)',
+  () => {
+    const control = action =>
+      execSync(`${process.env.TEST_POSTGRES_CONTROL} ${action}`, {
+        stdio: 'ignore',
+      });
+
+    test('all serve a change, outlast the database being down, and recover', async () => {
+      const env = {...(await newStorage()), OPERATOR_TOKEN: 'shared-by-both'};
+      const [one, other] = await Promise.all([start({env}), start({env})]);
+      const liveRows = async () =>
+        (await other.request('GET', '/live/2026-italy-race')).body.length;
+      expect(await liveRows()).toBe(0);
+      await one.edit(setLaps(7));
+      await one.feed('2026-italy-race', running(['lando-norris']));
+      await eventually(
+        async () => (await lapsOn(other)) === 7 && (await liveRows()) === 1,
+      );
+
+      control('stop -m immediate');
+      try {
+        await eventually(() =>
+          other.log().includes('Serving the last known seasons'),
+        );
+        expect([
+          await lapsOn(one),
+          await lapsOn(other),
+          await liveRows(),
+        ]).toEqual([7, 7, 1]);
+        await expect(one.edit(setLaps(8))).rejects.toThrow('503');
+      } finally {
+        control('start');
+      }
+      await other.edit(setLaps(9));
+      await eventually(async () => (await lapsOn(one)) === 9);
+    });
+
+    test("a newer release's database is refused, not changed", async () => {
+      const first = await start();
+      await queryPostgres(
+        first.env.DATABASE_URL,
+        'insert into schemaversion (version) values (999)',
+      );
+      await expect(start({env: first.env})).rejects.toThrow('newer release');
+    });
+  },
+);

@@ -1,0 +1,116 @@
+import {
+  byId,
+  finishing,
+  resultOf,
+  seasonFrom,
+  starterSource,
+} from '../../test/seasons.js';
+
+function sourceWith(change) {
+  const source = starterSource();
+  change(source);
+  return source;
+}
+
+const withoutQatar = () =>
+  sourceWith(source => {
+    source.events = source.events.filter(event => event.id !== '2026-qatar');
+    source.sessions = source.sessions.filter(
+      session =>
+        session.eventId !== '2026-qatar' && session.id !== '2026-italy-fp3',
+    );
+  });
+
+test("the operator's corrections last until the source changes that field", () => {
+  const season = seasonFrom().edit({
+    sessions: [
+      {
+        id: '2026-italy-race',
+        startUtc: '2026-09-06T14:00:00Z',
+        durationMin: 150,
+      },
+    ],
+    results: [
+      {sessionId: '2026-china-race', driverId: 'george-russell', points: 10},
+      ...finishing('2026-italy-race', ['lando-norris']),
+    ],
+    flags: [{id: 'red', meaning: 'Stop.'}],
+    ruleTopics: [{id: '2026-fuel', remove: true}],
+  });
+  const corrected = season.reply();
+  expect(season.importAgain(starterSource()).reply()).toEqual(corrected);
+
+  const reply = season
+    .importAgain(
+      sourceWith(source => {
+        byId(source.sessions, '2026-italy-race').startUtc =
+          '2026-09-06T12:00:00Z';
+        resultOf(source, '2026-china-race', 'lewis-hamilton').laps = 55;
+      }),
+    )
+    .reply();
+  expect(byId(reply.sessions, '2026-italy-race')).toMatchObject({
+    startUtc: '2026-09-06T12:00:00Z',
+    durationMin: 150,
+    revision: 3,
+  });
+  expect(resultOf(reply, '2026-china-race', 'george-russell').points).toBe(18);
+  expect(resultOf(reply, '2026-italy-race', 'lando-norris').points).toBe(25);
+});
+
+test('a pin is replaced whole, never by halves', () => {
+  const source = sourceWith(
+    ({circuits}) => (byId(circuits, 'monza').lat = 45.62),
+  );
+  const reply = seasonFrom()
+    .edit({circuits: [{id: 'monza', lat: 45.6, lng: 9.3}]})
+    .importAgain(source)
+    .reply();
+  expect(byId(reply.circuits, 'monza')).toMatchObject({
+    lat: 45.62,
+    lng: 9.2812,
+  });
+});
+
+test('what leaves the source is cancelled, and what comes back is the same again', () => {
+  const season = seasonFrom()
+    .edit({events: [{id: '2026-qatar', name: 'Lusail Night Race'}]})
+    .importAgain(withoutQatar());
+  const states = () =>
+    ['2026-qatar-race', '2026-italy-fp3']
+      .map(id => byId(season.reply().sessions, id))
+      .map(({status, revision}) => [status, revision]);
+  expect(states()).toEqual([
+    ['cancelled', 3],
+    ['cancelled', 2],
+  ]);
+  season.importAgain(withoutQatar()).importAgain(starterSource());
+  expect(states()).toEqual([
+    [undefined, 4],
+    [undefined, 3],
+  ]);
+  expect(byId(season.reply().events, '2026-qatar')).toMatchObject({
+    cancelled: false,
+    name: 'Lusail Night Race',
+  });
+});
+
+test('a session that the operator removed comes back only when the source needs it', () => {
+  const season = seasonFrom().edit({
+    sessions: [{id: '2026-italy-fp3', remove: true}],
+  });
+  expect(
+    byId(
+      season.importAgain(starterSource()).reply().sessions,
+      '2026-italy-fp3',
+    ),
+  ).toBeUndefined();
+  season.importAgain(
+    sourceWith(source =>
+      source.results.push(...finishing('2026-italy-fp3', ['lando-norris'])),
+    ),
+  );
+  expect(byId(season.reply().sessions, '2026-italy-fp3').status).toBe(
+    'finished',
+  );
+});

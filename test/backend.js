@@ -1,0 +1,145 @@
+// Runs the real command as its own process, on the embedded database or, with TEST_POSTGRES_URL, on PostgreSQL.
+import {execFile, spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+import pg from 'pg';
+import {makeScratchFolder} from './realData.js';
+
+export const COMMAND = path.resolve('server/cli/main.js');
+export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+export async function queryPostgres(connectionString, sql) {
+  const client = new pg.Client({connectionString});
+  await client.connect();
+  return client.query(sql).finally(() => client.end());
+}
+
+/** The settings of a backend with a new, empty database. */
+export async function newStorage() {
+  const DATA_DIR = makeScratchFolder();
+  if (!POSTGRES_URL) {
+    fs.cpSync(
+      path.join(process.env.TEST_SCRATCH, 'blank/database'),
+      path.join(DATA_DIR, 'database'),
+      {recursive: true},
+    );
+    return {DATA_DIR, DATABASE_URL: ''};
+  }
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await queryPostgres(POSTGRES_URL, `create database ${name}`);
+  return {DATA_DIR, DATABASE_URL: new URL(name, POSTGRES_URL).href};
+}
+
+// A developer's own settings must not reach a test.
+const environment = env => ({
+  ...process.env,
+  HOST: '127.0.0.1',
+  PORT: '0',
+  OPERATOR_TOKEN: '',
+  DATABASE_URL: '',
+  ...env,
+});
+
+export function runCommand(args, {env, input = ''}) {
+  return new Promise(resolve => {
+    const child = execFile(
+      process.execPath,
+      [COMMAND, ...args],
+      {env: environment(env), maxBuffer: 2 ** 26},
+      (error, stdout, stderr) =>
+        resolve({code: error?.code ?? 0, stdout, stderr}),
+    );
+    child.stdin.on('error', () => {}).end(input);
+  });
+}
+
+export function spawnBackend(env, empty) {
+  return spawn(
+    process.execPath,
+    [COMMAND, 'serve', ...(empty ? ['--empty'] : [])],
+    {env: environment(env)},
+  );
+}
+
+export async function startBackend({empty = false, env: given} = {}) {
+  const env = given ?? (await newStorage());
+  const child = spawnBackend(env, empty);
+  const exited = once(child, 'close');
+  let log = '';
+  const url = await new Promise((resolve, reject) => {
+    const note = text => {
+      log += text;
+      const address = /http:\S+/.exec(log)?.[0];
+      if (address) {
+        resolve(address);
+      }
+    };
+    child.stdout.on('data', note);
+    child.stderr.on('data', note);
+    exited.then(() => reject(new Error(log)));
+  });
+  const token =
+    env.OPERATOR_TOKEN ??
+    fs.readFileSync(path.join(env.DATA_DIR, 'operator-token'), 'utf8').trim();
+
+  async function request(
+    method,
+    address,
+    body,
+    headers = {authorization: `Bearer ${token}`},
+  ) {
+    const response = await fetch(url + address, {
+      method,
+      headers,
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    const text = await response.text();
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: text && JSON.parse(text),
+    };
+  }
+  const accepted = async answer => {
+    const {status, body} = await answer;
+    if (status !== 200) {
+      throw new Error(`${status}: ${body.error}`);
+    }
+    return body;
+  };
+
+  return {
+    url,
+    env,
+    token,
+    pid: child.pid,
+    request,
+    log: () => log,
+    season: (year = 2026) =>
+      accepted(request('GET', `/season/${year}`, undefined, {})),
+    edit: (patch, year = 2026) =>
+      accepted(request('PATCH', `/operator/season/${year}`, patch)),
+    importSource: source =>
+      accepted(
+        request('PUT', `/operator/import/${source.season.year}`, source),
+      ),
+    feed: (sessionId, rows) =>
+      accepted(request('PUT', `/operator/live/${sessionId}`, rows)),
+    run: (args, input) =>
+      runCommand(args, {env: {...env, PORT: new URL(url).port}, input}),
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
+
+/** A backend for the tests of one file or `describe`. */
+export function backendForTests(options) {
+  const backend = {};
+  beforeAll(async () => Object.assign(backend, await startBackend(options)));
+  afterAll(() => backend.stop());
+  return backend;
+}
