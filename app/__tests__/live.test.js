@@ -27,17 +27,17 @@ function openLive({
   });
 }
 
-const leaders = () => rows(/^Position [12], (Lewis|Kimi).* points/);
+const leaders = () => rows(/^Position [12], (Lewis|Kimi).* pts/);
 
 test('the running order, with gaps and the lap counter, then both tables', async () => {
   await openLive();
   expect(rows(/^Position/).slice(0, 2)).toEqual([
-    '1|Lewis Hamilton|Ferrari|Leader',
-    '2|Kimi Antonelli|Mercedes|+1.500',
+    '1|Lewis Hamilton|Leader|Ferrari',
+    '2|Kimi Antonelli|+1.500|Mercedes',
   ]);
   expect(rows(/^Position \d, (Mercedes|Ferrari)/)).toEqual([
-    '1|Mercedes|–|+18|397',
-    '2|Ferrari|–|+25|332',
+    '1|Mercedes|–|+18|397 pts',
+    '2|Ferrari|–|+25|332 pts',
   ]);
   expect(sees('Live · Lap 12 of 53')).toBe(true);
 });
@@ -47,15 +47,15 @@ test.each([
   [
     10,
     [
-      '1|Kimi Antonelli|Mercedes|–|+18|237',
-      '2|Lewis Hamilton|Ferrari|–|+25|234',
+      '1|Kimi Antonelli|–|+18|237 pts|Mercedes',
+      '2|Lewis Hamilton|–|+25|234 pts|Ferrari',
     ],
   ],
   [
     4,
     [
-      '1|Lewis Hamilton|Ferrari|▲1|+25|240',
-      '2|Kimi Antonelli|Mercedes|▼1|+18|237',
+      '1|Lewis Hamilton|▲1|+25|240 pts|Ferrari',
+      '2|Kimi Antonelli|▼1|+18|237 pts|Mercedes',
     ],
   ],
 ])(
@@ -75,8 +75,8 @@ test('a sprint uses the sprint table', async () => {
     now: '2026-08-22T10:20:00Z',
   });
   expect(leaders()).toEqual([
-    '1|Kimi Antonelli|Mercedes|–|+7|226',
-    '2|Lewis Hamilton|Ferrari|–|+8|177',
+    '1|Kimi Antonelli|–|+7|226 pts|Mercedes',
+    '2|Lewis Hamilton|–|+8|177 pts|Ferrari',
   ]);
 });
 
@@ -98,8 +98,8 @@ test('results that arrive while it is open count once, end the polling and are n
   await wait(MINUTE);
   expect([leaders(), sees(/Provisional/)]).toEqual([
     [
-      '1|Kimi Antonelli|Mercedes|–|+25|244',
-      '2|Lewis Hamilton|Ferrari|–|+18|187',
+      '1|Kimi Antonelli|–|+25|244 pts|Mercedes',
+      '2|Lewis Hamilton|–|+18|187 pts|Ferrari',
     ],
     false,
   ]);

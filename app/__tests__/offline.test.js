@@ -85,8 +85,8 @@ test('a bad record is logged and skipped, and the tables stand', async () => {
     backend: Object.assign(standInBackend(), {tamper}),
   });
   expect(rows(/^Position [12],/)).toEqual([
-    '1|kimi-antonelli|6 wins|219',
-    '2|Lewis Hamilton|Ferrari|1 win|169',
+    '1|kimi-antonelli|219 pts|6 wins',
+    '2|Lewis Hamilton|169 pts|Ferrari · 1 win',
   ]);
   expect(console.warn).toHaveBeenCalledWith(
     expect.stringMatching(/^Skipped driver kimi-antonelli: wins/),

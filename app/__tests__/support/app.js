@@ -77,7 +77,9 @@ const drawnText = node =>
 export const rows = pattern =>
   screen
     .queryAllByLabelText(pattern)
-    .map(element => drawnText(element).filter(Boolean).join('|'));
+    .map(element =>
+      drawnText(element).filter(Boolean).join('|').replace(/\s+/g, ' '),
+    );
 
 export const allText = () => drawnText(screen.root);
 

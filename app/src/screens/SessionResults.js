@@ -5,7 +5,7 @@ import {EmptyState} from '../components/EmptyState';
 import {ListScreen} from '../components/layout/ListScreen';
 import {NotFound} from '../components/layout/NotFound';
 import {ScreenTitle} from '../components/layout/ScreenTitle';
-import {RESULT_HEADINGS, ResultRow} from '../components/tables/ResultRow';
+import {RESULT_COLUMNS, ResultRow} from '../components/tables/ResultRow';
 import {TableHeading} from '../components/tables/TableHeading';
 import {describeDriver} from '../store/selectors/competitors';
 import {selectSeason} from '../store/selectors/season';
@@ -33,7 +33,9 @@ export function SessionResults({route}) {
       header={
         <>
           <ScreenTitle above={session.event.name} title={name} />
-          {items.length > 0 && <TableHeading cells={RESULT_HEADINGS[format]} />}
+          {items.length > 0 && (
+            <TableHeading cells={RESULT_COLUMNS[format].headings} />
+          )}
         </>
       }
       items={items}

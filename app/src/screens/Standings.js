@@ -43,7 +43,7 @@ function Tables({championship, onChoose}) {
               cells={{
                 [championship === 'drivers' ? 'Driver' : 'Team']: 'name',
 
-                Points: 'wide',
+                Points: 'plain',
               }}
             />
           )}

@@ -14,7 +14,7 @@ const SCREENS = [
   ['/results/2026-miami-q', 'Max Verstappen'],
   ['/results/2026-china-fp1', '1:32.741'],
   ['/timing/2026-italy-race', 'Leader'],
-  ['/standings', '219'],
+  ['/standings', '219 pts'],
   ['/drivers', 'Alexander Albon'],
   ['/driver/nico-hulkenberg', 'German'],
   ['/team/cadillac', 'Pirelli'],

@@ -41,13 +41,13 @@ test.each([
 
 test('acceptance 6: offline, Standings, a profile and Flags load under the time of the last sync', async () => {
   const page = await open('/standings');
-  await see(page, '219');
+  await see(page, '219 pts');
   await page.context().setOffline(true);
   await see(page, 'Offline, data from 2 Sep 2026, 11:00');
   await page.context().setOffline(false);
   await cutOff(page);
   for (const [path, text] of [
-    ['/standings', '219'],
+    ['/standings', '219 pts'],
     ['/driver/lewis-hamilton', '7 January 1985'],
     ['/info/flags', 'Double yellow'],
   ]) {
@@ -73,7 +73,7 @@ test('acceptance 9: the matrix has a cell for each driver and completed round, a
   const points = Array.from(
     {length: 22},
     (_, index) =>
-      /(\d+) points?/.exec(
+      /(\d+) pts?/.exec(
         portrait.find(label => label.startsWith(`Position ${index + 1},`)),
       )[1],
   );
@@ -194,7 +194,7 @@ test('acceptance 12: of two tied drivers, the one with more wins ranks higher', 
     await rowText(page, /^Position 2,/),
     await rowText(page, /^Position 3,/),
   ]).toEqual([
-    '2|George Russell|Mercedes|2 wins|169',
-    '3|Lewis Hamilton|Ferrari|1 win|169',
+    '2|George Russell|169 pts|Mercedes · 2 wins',
+    '3|Lewis Hamilton|169 pts|Ferrari · 1 win',
   ]);
 });

@@ -1,36 +1,44 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {colours} from '../../constants/theme';
 import {selectIsFavourite} from '../../store/favouritesSlice';
-import {spoken, UNKNOWN} from '../../utils/wording';
+import {joined, spoken, UNKNOWN} from '../../utils/wording';
 import {StarGlyph} from '../icons';
 import {Tappable} from '../Tappable';
 import {ThemedText} from '../ThemedText';
 import {columns} from './columns';
 
-/** A driver or team in a table, leading to its profile. `children` are its cells, and `facts` say them aloud. */
+/**
+ * A driver or team in a table, leading to its profile. `cells` follow the name,
+ * each `{text, variant, tone, column}`. `note` follows the team on the
+ * second line, with `warning` after it in red; `lastLine` makes a third.
+ * `saidLast` is for screen readers alone.
+ */
 export function CompetitorRow({
-  subjectType,
-  id,
+  competitor: {subjectType, id, name, detail},
   position,
-  name,
-  detail,
-  facts,
-  children,
-  below,
+  cells,
+  note,
+  warning,
+  lastLine,
+  saidLast,
 }) {
   const navigation = useNavigation();
   const starred = useSelector(state =>
     selectIsFavourite(state, subjectType, id),
   );
+  const secondLine = joined(detail, note);
   return (
     <Tappable
       label={spoken(
         position && `Position ${position}`,
         name,
-        detail,
-        ...facts,
+        ...cells.map(cell => cell.text),
+        secondLine,
+        warning,
+        lastLine,
+        saidLast,
         starred && 'favourite',
       )}
       onPress={() => navigation.navigate(subjectType, {id})}
@@ -39,17 +47,35 @@ export function CompetitorRow({
       <ThemedText variant="number" style={columns.position}>
         {position ?? UNKNOWN}
       </ThemedText>
-      <View style={columns.name}>
-        <ThemedText variant="strong">{name}</ThemedText>
-        {Boolean(detail) && (
-          <ThemedText variant="caption" tone="muted">
-            {detail}
-          </ThemedText>
-        )}
-      </View>
+      <ThemedText variant="strong" style={columns.name}>
+        {name}
+      </ThemedText>
       {starred && <StarGlyph filled size={14} color={colours.accent} />}
-      {children}
-      {below}
+      {cells.map(({text, variant = 'strong', tone, column}, index) => (
+        <ThemedText
+          key={index}
+          variant={variant}
+          tone={tone}
+          style={columns[column]}
+        >
+          {text}
+        </ThemedText>
+      ))}
+      {Boolean(secondLine || warning) && (
+        <ThemedText variant="caption" tone="muted" style={styles.line}>
+          {secondLine}
+          {Boolean(warning) && (
+            <ThemedText variant="caption" tone="bad">
+              {secondLine ? ` · ${warning}` : warning}
+            </ThemedText>
+          )}
+        </ThemedText>
+      )}
+      {Boolean(lastLine) && (
+        <ThemedText variant="caption" style={styles.line}>
+          {lastLine}
+        </ThemedText>
+      )}
     </Tappable>
   );
 }
@@ -57,4 +83,5 @@ export function CompetitorRow({
 const styles = StyleSheet.create({
   row: {minHeight: 54, paddingVertical: 9, alignContent: 'center'},
   starred: {backgroundColor: colours.accentPale},
+  line: {width: '100%', paddingLeft: 32},
 });

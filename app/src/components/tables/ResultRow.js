@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {
   counted,
   durationText,
@@ -8,107 +7,68 @@ import {
   raceTimeText,
   resultStatusText,
 } from '../../utils/wording';
-import {ThemedText} from '../ThemedText';
-import {columns} from './columns';
 import {CompetitorRow} from './CompetitorRow';
 
-export const RESULT_HEADINGS = {
-  practice: {Driver: 'name', 'Time · Gap': 'stacked'},
-  qualifying: {Driver: 'name', 'Time / Gap': 'stacked'},
-  race: {Driver: 'name', 'Time / Gap': 'stacked', Pts: 'narrow'},
-};
-
 const behind = result =>
-  result.gapMs === null || result.position === 1 ? null : gapText(result.gapMs);
+  result.gapMs === null || result.position === 1 ? '' : gapText(result.gapMs);
 
-const MAIN_FIGURE = {
-  practice: result => durationText(result.timeMs),
-  qualifying: result =>
-    result.position === 1
-      ? durationText(result.q3Ms ?? result.timeMs)
-      : behind(result),
-  race: raceTimeText,
+/** For each format of session: the table's headings, and a result's cells. */
+export const RESULT_COLUMNS = {
+  practice: {
+    headings: {Driver: 'name', Time: 'plain', Gap: 'wide'},
+    cells: result => [
+      {text: durationText(result.timeMs)},
+      {text: behind(result), variant: 'caption', tone: 'muted', column: 'wide'},
+    ],
+  },
+  qualifying: {
+    headings: {Driver: 'name', 'Time / Gap': 'plain'},
+    cells: result => [
+      {
+        text:
+          result.position === 1
+            ? durationText(result.q3Ms ?? result.timeMs)
+            : behind(result),
+      },
+    ],
+    // No-break spaces keep each time with its part when the line wraps.
+    lastLine: ({q1Ms, q2Ms, q3Ms}) =>
+      [q1Ms, q2Ms, q3Ms]
+        .map((ms, index) => `Q${index + 1}\u00a0${durationText(ms)}`)
+        .join('\u2003 '),
+  },
+  race: {
+    headings: {Driver: 'name', 'Time / Gap': 'plain', Pts: 'narrow'},
+    cells: result => [
+      {text: raceTimeText(result)},
+      {
+        text: String(result.points),
+        variant: 'number',
+        tone: result.points ? 'text' : 'muted',
+        column: 'narrow',
+      },
+    ],
+  },
 };
-
-function QualifyingTimes({times}) {
-  return (
-    <View style={styles.times}>
-      {times.map(([part, ms]) => (
-        <ThemedText key={part} variant="caption" style={styles.time}>
-          <ThemedText variant="tiny" tone="muted">{`${part} `}</ThemedText>
-          {durationText(ms)}
-        </ThemedText>
-      ))}
-    </View>
-  );
-}
 
 export const ResultRow = memo(function ResultRow({result, driver, format}) {
-  const figure = MAIN_FIGURE[format](result);
-  const gap = format === 'practice' && behind(result);
-  const laps = result.laps === null ? null : counted(result.laps, 'lap');
+  const {cells, lastLine} = RESULT_COLUMNS[format];
   const status = resultStatusText(result);
-  const times =
-    format === 'qualifying'
-      ? [result.q1Ms, result.q2Ms, result.q3Ms].map((ms, index) => [
-          `Q${index + 1}`,
-          ms,
-        ])
-      : [];
-  const spokenTimes = times.map(([part, ms]) => `${part} ${durationText(ms)}`);
+  const finished = status === 'Finished';
   return (
     <CompetitorRow
-      {...driver}
+      competitor={driver}
       position={result.position}
-      facts={[
-        figure,
-        gap,
-        laps,
-        status,
-        ...spokenTimes,
-        format === 'race' && counted(result.points, 'point'),
-      ]}
-      below={times.length > 0 && <QualifyingTimes times={times} />}
-    >
-      <View style={columns.stacked}>
-        {Boolean(figure) && (
-          <ThemedText variant="strong">
-            {figure}
-            {gap && (
-              <ThemedText
-                variant="caption"
-                tone="muted"
-              >{` · ${gap}`}</ThemedText>
-            )}
-          </ThemedText>
-        )}
-        <ThemedText
-          variant="caption"
-          tone={status === 'Finished' ? 'muted' : 'bad'}
-        >
-          {joined(laps, status)}
-        </ThemedText>
-      </View>
-      {format === 'race' && (
-        <ThemedText
-          variant="number"
-          tone={result.points ? 'text' : 'muted'}
-          style={columns.narrow}
-        >
-          {result.points}
-        </ThemedText>
+      cells={cells(result)}
+      note={joined(
+        result.laps !== null && counted(result.laps, 'lap'),
+        finished && status,
       )}
-    </CompetitorRow>
+      warning={!finished && status}
+      lastLine={lastLine?.(result)}
+      saidLast={
+        format === 'race' && `scored ${counted(result.points, 'point')}`
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  times: {
-    flexBasis: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingLeft: 32,
-    paddingTop: 2,
-  },
-  time: {minWidth: '33%', paddingRight: 6},
 });

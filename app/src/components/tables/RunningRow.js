@@ -1,10 +1,11 @@
-import {ThemedText} from '../ThemedText';
 import {CompetitorRow} from './CompetitorRow';
 
 export function RunningRow({row}) {
   return (
-    <CompetitorRow {...row} facts={[row.gap]}>
-      <ThemedText variant="strong">{row.gap}</ThemedText>
-    </CompetitorRow>
+    <CompetitorRow
+      competitor={row}
+      position={row.position}
+      cells={[{text: row.gap}]}
+    />
   );
 }
