@@ -10,14 +10,15 @@ export const indexById = records => indexBy(records, record => record.id);
 
 export function groupBy(items, keyOf) {
   const groups = new Map();
+  let group, groupKey;
   for (const item of items) {
     const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
+    // Results come session by session, so most items join the group of the one before.
+    if (!group || key !== groupKey) {
+      groupKey = key;
+      group = groups.get(key) ?? groups.set(key, []).get(key);
     }
+    group.push(item);
   }
   return groups;
 }

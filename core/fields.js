@@ -20,15 +20,26 @@ export const listOf = (field, most) =>
     () => [],
   );
 
+function faultInText(value, longest) {
+  if (typeof value !== 'string') {
+    return 'must be text';
+  }
+  if (value.length > longest) {
+    return `must have at most ${longest} characters`;
+  }
+  if (value.trim() === '') {
+    return 'must not be blank';
+  }
+  return UNSTORABLE.test(value)
+    ? 'must not hold a NUL or a broken character'
+    : null;
+}
+
+// Text and numbers are one check each, not a pipe: a phone runs 30,000 of them for a season.
 export const text = (longest = 200) =>
-  v.pipe(
-    v.string('must be text'),
-    v.check(value => value.trim() !== '', 'must not be blank'),
-    v.maxLength(longest, `must have at most ${longest} characters`),
-    v.check(
-      value => !UNSTORABLE.test(value),
-      'must not hold a NUL or a broken character',
-    ),
+  v.custom(
+    value => !faultInText(value, longest),
+    issue => faultInText(issue.input, longest),
   );
 
 export const shaped = (pattern, message) =>
@@ -37,19 +48,14 @@ export const shaped = (pattern, message) =>
 export const oneOf = options =>
   v.picklist(options, `must be one of ${options.join(', ')}`);
 
-function ranged(kind, least, most, ...checks) {
-  const message = `must be ${kind} from ${least} to ${most}`;
-  return v.pipe(
-    v.number(message),
-    v.minValue(least, message),
-    v.maxValue(most, message),
-    ...checks.map(check => check(message)),
+const ranged = (kind, isKind) => (least, most) =>
+  v.custom(
+    value => isKind(value) && value >= least && value <= most,
+    `must be ${kind} from ${least} to ${most}`,
   );
-}
 
-export const decimal = (least, most) => ranged('a number', least, most);
-export const whole = (least, most) =>
-  ranged('a whole number', least, most, v.integer);
+export const decimal = ranged('a number', Number.isFinite);
+export const whole = ranged('a whole number', Number.isInteger);
 
 export const id = text(120);
 export const year = whole(1900, 2999);

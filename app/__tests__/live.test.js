@@ -159,3 +159,14 @@ test('it says when there are no rows yet, and how old they are when the feed sta
   await wait(45000);
   expect(sees('Last updated 45 seconds ago')).toBe(true);
 });
+
+test('a session that starts after its planned end is picked up, and is provisional', async () => {
+  const {backend} = await openLive({liveRows: [], now: '2026-09-06T16:00:00Z'});
+  backend.season.edit({sessions: [{id: '2026-italy-race', status: 'live'}]});
+  backend.liveRows = running(ORDER, 1);
+  await wait(10000);
+  expect([
+    sees('Live · Lap 1 of 53'),
+    sees("Drivers' standings · Provisional"),
+  ]).toEqual([true, true]);
+});

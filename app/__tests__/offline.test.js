@@ -1,3 +1,5 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
 import {HOUR} from '../../core/time.js';
 import {seasonFrom} from '../../test/seasons.js';
 import {launch, leaveAndReturn, rows, sees, tap, wait} from './support/app';
@@ -213,4 +215,32 @@ test('a cached "live" gives way to the clock after six hours offline', async () 
     await wait();
     expect(rows(/^Race, /)[0]).toMatch(new RegExp(`${status}$`));
   }
+});
+
+test.each(['/', '/event/2026-italy'])(
+  'pulling %s down refreshes',
+  async path => {
+    const {backend} = await launch(path);
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await wait();
+    expect(backend.getSeason).toHaveBeenCalledTimes(2);
+  },
+);
+
+test('a new year needs no new release, and is the one that opens offline', async () => {
+  const {backend} = await launch();
+  backend.tamper = reply => ({
+    ...reply,
+    season: {year: 2027},
+    events: [],
+    sessions: [],
+    results: [],
+  });
+  await leaveAndReturn();
+  await launch('/', {backend: offline()});
+  expect([
+    sees(/^2027 season/),
+    sees('No rounds yet'),
+    storedFile('season-2026').content.events.length,
+  ]).toEqual([true, true, 23]);
 });

@@ -12,8 +12,7 @@ const BROWSER_VERSION = fileURLToPath(
 const SCREEN_PATH =
   /^\/(|standings|drivers|info(\/[^/]+)?|(event|circuit|results|timing|driver|team)\/[^/]+)\/?$/;
 
-const PAGE_POLICY =
-  "default-src 'self'; img-src * data:; style-src 'self' 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'";
+const PAGE_POLICY = "connect-src 'self'; object-src 'none'; base-uri 'none'";
 
 function sendPage(response, status) {
   response.status(status).set({

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {LIVE_POLL_INTERVAL} from '../constants/refresh';
-import {fetchLiveRows} from '../store/refresh';
+import {fetchLiveRows, refresh} from '../store/refresh';
 import {useIsWatched} from './useIsWatched';
 
 const NO_ROWS = [];
@@ -39,6 +39,15 @@ export function useLiveFeed(session, finished) {
       clearTimeout(timer);
     };
   }, [dispatch, polling, session.id]);
+
+  // Rows for a session that is not known to have started mean that the season is out of date.
+  const startedUnnoticed =
+    feed.rows.length > 0 && !finished && session.status !== 'live';
+  useEffect(() => {
+    if (startedUnnoticed) {
+      dispatch(refresh());
+    }
+  }, [dispatch, startedUnnoticed]);
 
   return hasResults ? {state: 'ready', rows: NO_ROWS} : feed;
 }

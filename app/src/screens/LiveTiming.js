@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {SESSION_TYPES} from '../../../core/sessionTypes.js';
+import {knownStatus} from '../../../core/status.js';
 import {EmptyState} from '../components/EmptyState';
 import {FeedAge} from '../components/FeedAge';
 import {ListScreen} from '../components/layout/ListScreen';
@@ -67,7 +68,8 @@ function lapText(session, lap) {
 function LiveSession({session, navigation}) {
   const season = useSelector(selectSeason);
   const status = useSelector(selectStatuses).get(session.id);
-  const over = status === 'finished' || status === 'cancelled';
+  // Only the backend can say that a session is over: by the clock alone it may be running late.
+  const over = ['finished', 'cancelled'].includes(knownStatus(session));
   const {state, rows} = useLiveFeed(session, over);
   const live = useMemo(
     () => describeLive(season, session, rows),
@@ -78,15 +80,14 @@ function LiveSession({session, navigation}) {
     () => (hasOrder ? toItems(live, over) : []),
     [hasOrder, live, over],
   );
-  // Rows can arrive before the season's next refresh says that the session has started.
-  const statusName = STATUS_LOOKS[hasOrder && !over ? 'live' : status].name;
+
   return (
     <ListScreen
       header={
         <ScreenTitle
           above={session.event.name}
           title={SESSION_TYPES[session.type].name}
-          below={joined(statusName, lapText(session, live.lap))}
+          below={joined(STATUS_LOOKS[status].name, lapText(session, live.lap))}
         >
           {hasOrder && !over && <FeedAge rows={rows} />}
           {hasOrder && session.results.length > 0 && (
