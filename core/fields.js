@@ -43,7 +43,7 @@ export const text = (longest = 200) =>
   );
 
 export const shaped = (pattern, message) =>
-  v.pipe(text(), v.regex(pattern, message));
+  v.pipe(v.string(message), text(), v.regex(pattern, message));
 
 export const oneOf = options =>
   v.picklist(options, `must be one of ${options.join(', ')}`);

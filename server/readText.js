@@ -19,6 +19,11 @@ export function parseYaml(text, name) {
     // A few aliases can stand for gigabytes.
     return /^\s*[^\s#]/m.test(text) ? load(text, {maxAliases: 0}) : undefined;
   } catch (error) {
-    throw new Refusal(`${name}: is not valid YAML or JSON: ${error.message}`);
+    const where = error.mark ? `line ${error.mark.line + 1}: ` : '';
+    throw new Refusal(
+      `${name}: is not valid YAML or JSON: ${where}${
+        error.reason ?? error.message
+      }`,
+    );
   }
 }

@@ -37,7 +37,7 @@ test.each([
   [
     'broken YAML',
     'sessions:\n  - id: a\n startUtc: b',
-    /is not valid YAML or JSON/,
+    /is not valid YAML or JSON: line 3: /,
   ],
   ['a repeated key', 'teams: []\nteams: []', /duplicated/],
   ['aliases', 'a: &a [1]\nb: *a', /alias/i],

@@ -106,8 +106,17 @@ test.each([
   ],
   ['an item that is no record', {sessions: [null]}, /item 1: must be a record/],
   ['a list that is none', {sessions: MOVE}, /sessions: must be a list/],
-  ['a pin at 0,0', monza({lat: 0, lng: 0}), /circuit monza: lat must give/],
-  ['a missing longitude', monza({lng: null}), /circuit monza: lng must give/],
+  [
+    'a pin at 0,0',
+    monza({lat: 0, lng: 0}),
+    /circuit monza: lat and lng are both 0/,
+  ],
+  [
+    'a mistyped circuit',
+    monza({id: 'Monza', name: 'Monza'}),
+    /2026 has no circuit Monza/,
+  ],
+  ['a missing longitude', monza({lng: null}), /circuit monza: lng is missing/],
   [
     'an impossible latitude',
     monza({lat: 145}),

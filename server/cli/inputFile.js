@@ -48,7 +48,11 @@ export async function withDocument(file, work) {
   );
   if (typeof document !== 'object' || document === null) {
     throw new Refusal(
-      `${name}: ${document === undefined ? 'is empty' : 'holds no records'}`,
+      `${name}: ${
+        document === undefined
+          ? 'is empty'
+          : 'reads as plain text, not as records in YAML or JSON'
+      }`,
     );
   }
   return blaming(name, () => work(document));

@@ -9,6 +9,13 @@ export const problemWith = (list, record, field, message) => ({
   message,
 });
 
+/** A mistyped id looks like a new record with fields missing, so a message covers both. */
+export const newRecordHint = (list, record, year) =>
+  ` (${year} has no ${nameOf(
+    RECORD_KINDS[list],
+    record,
+  )}, so this would be a new one)`;
+
 function* referenceProblems(draft, before) {
   const reported = new Set();
   for (const {list, record, field, target, id} of danglingReferences(draft)) {
@@ -63,12 +70,14 @@ function isTimeZone(timeZone) {
 function* circuitProblems(draft, before) {
   for (const circuit of draft.circuits.values()) {
     if (!isUsablePin(circuit)) {
-      yield problemWith(
-        'circuits',
-        circuit,
-        circuit.lng === null && circuit.lat !== null ? 'lng' : 'lat',
-        `must give the circuit's place; lat ${circuit.lat}, lng ${circuit.lng} does not`,
-      );
+      const missing = ['lat', 'lng'].find(field => circuit[field] === null);
+      const fault = missing
+        ? 'is missing'
+        : "and lng are both 0, which is no circuit's place";
+      const hint = before.circuits.has(circuit.id)
+        ? ''
+        : newRecordHint('circuits', circuit, draft.season.year);
+      yield problemWith('circuits', circuit, missing ?? 'lat', fault + hint);
     }
     if (
       circuit.timeZone &&

@@ -1,7 +1,7 @@
 import {RECORD_KINDS, SEASON_FIELDS} from '../../core/records.js';
 import {Refusal, refuseIfAny} from '../Refusal.js';
-import {problemWith} from './checks.js';
-import {forEachList, fromDraft, LISTS, nameOf, toDraft} from './draft.js';
+import {newRecordHint, problemWith} from './checks.js';
+import {forEachList, fromDraft, LISTS, toDraft} from './draft.js';
 import {storeEditedFigures} from './editFigures.js';
 import {EDIT_RULES, NEW_RECORD_DEFAULTS} from './editRules.js';
 import {identifiedRecords, isObject, parseRecord} from './parseRecord.js';
@@ -91,16 +91,13 @@ function editRecord(list, {remove = false, ...given}, context) {
       : NEW_RECORD_DEFAULTS[list]?.(given, year);
     const found = [];
     const record = parseRecord(kind, {...base, ...given}, found);
-    // A mistyped id looks like a new record with fields missing, so the message covers both.
+
     problems.push(
       ...found.map(problem =>
         problem.message === 'is missing'
           ? {
               ...problem,
-              message: `is missing (${year} has no ${nameOf(
-                kind,
-                given,
-              )}, so this would be a new one)`,
+              message: problem.message + newRecordHint(list, given, year),
             }
           : problem,
       ),

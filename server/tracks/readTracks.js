@@ -38,8 +38,8 @@ export function readTracks(document) {
   const unusable = [];
   (Array.isArray(features) ? features : []).forEach((feature, index) => {
     const name = String(
-      feature?.properties?.Name ??
-        feature?.properties?.name ??
+      feature?.properties?.Name ||
+        feature?.properties?.name ||
         `feature ${index + 1}`,
     );
     const line = lineOf(feature?.geometry ?? feature);
@@ -61,7 +61,7 @@ export function readTracks(document) {
   });
   if (tracks.length === 0) {
     throw new Refusal(
-      'has no track lines. Expected GeoJSON with LineString features.',
+      'has no track lines. Expected GeoJSON with LineString features whose coordinates are numbers.',
     );
   }
   return {tracks, unusable};
