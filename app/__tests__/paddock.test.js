@@ -47,7 +47,9 @@ describe('Drivers & Teams', () => {
         'Max Verstappen',
       ]),
     );
-    expect(listed().slice(23)).toContain('Paul Aron');
+    expect(listed().slice(23)).toEqual(
+      expect.arrayContaining(['Paul Aron', 'Jak Crawford']),
+    );
     await tap('Teams');
     expect(listed()).toHaveLength(11);
   });

@@ -2,6 +2,12 @@ import {groupBy} from '../../core/collections.js';
 import {TEAM_BASES} from '../reference/teams.js';
 import {careerOf} from './careers.js';
 
+// `name` is what a driver is known as: Jak Crawford's `firstName` is Carlton.
+const knownFirstName = ({name, firstName, lastName}) =>
+  name.endsWith(` ${lastName}`)
+    ? name.slice(0, -lastName.length - 1)
+    : firstName;
+
 export function readDrivers(
   f1db,
   ids,
@@ -26,7 +32,7 @@ export function readDrivers(
       id,
       code: driver.abbreviation,
       number: latestEntry?.driverNumber ?? driver.permanentNumber ?? null,
-      firstName: driver.firstName,
+      firstName: knownFirstName(driver),
       lastName: driver.lastName,
       nationality: f1db.lookUp('countries', driver.nationalityCountryId)
         .demonym,
