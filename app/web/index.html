@@ -31,6 +31,11 @@
           max-width: 430px;
         }
       }
+      /* The navigators hide a covered screen, which would collapse its list and lose the fan's place in it. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -50,7 +50,9 @@ const layoutFaults = page =>
   page.evaluate(() => {
     const shown = selector =>
       [...document.querySelectorAll(selector)].filter(
-        element => element.checkVisibility() && element.offsetWidth > 0,
+        element =>
+          element.checkVisibility({visibilityProperty: true}) &&
+          element.offsetWidth > 0,
       );
     const scrollsSideways = element =>
       element &&

@@ -198,3 +198,23 @@ test('acceptance 12: of two tied drivers, the one with more wins ranks higher', 
     '3|Lewis Hamilton|169 pts|Ferrari · 1 win',
   ]);
 });
+
+test.each([
+  ['another screen', /^Las Vegas/, 'Back'],
+  ['another tab', 'Info', 'Calendar'],
+])(
+  'coming back from %s finds a list where it was',
+  async (_name, away, back) => {
+    const page = await open('/');
+    await scrollThrough(page, /Grand Prix, Round/, 23);
+    const row = control(page, /^Las Vegas/);
+    await row.scrollIntoViewIfNeeded();
+    await page.waitForTimeout(300);
+    const before = await row.boundingBox();
+    await tap(page, away);
+    await page.waitForTimeout(300);
+    await tap(page, back);
+    await page.waitForTimeout(300);
+    expect(await row.boundingBox()).toEqual(before);
+  },
+);
