@@ -17,7 +17,7 @@ export function knownStatus(session) {
   return session.results.length > 0 ? 'finished' : session.status;
 }
 
-export function statusByClock(session, now) {
+function statusByClock(session, now) {
   if (now < session.start) {
     return 'scheduled';
   }

@@ -7,7 +7,7 @@ import path from 'node:path';
 import pg from 'pg';
 import {makeScratchFolder} from './realData.js';
 
-export const COMMAND = path.resolve('server/cli/main.js');
+const COMMAND = path.resolve('server/cli/main.js');
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
 export async function queryPostgres(connectionString, sql) {

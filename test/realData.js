@@ -21,7 +21,7 @@ export const makeScratchFolder = () =>
 export const f1dbFolder = (month = 'august') =>
   path.join(process.env.TEST_SCRATCH, month, 'f1db');
 
-export function unpack(archive, folder) {
+function unpack(archive, folder) {
   fs.mkdirSync(folder, {recursive: true});
   execFileSync('tar', ['-xzf', path.join(DATA_FOLDER, archive), '-C', folder]);
 }

@@ -221,7 +221,7 @@ test.each(['/', '/event/2026-italy'])(
   'pulling %s down refreshes',
   async path => {
     const {backend} = await launch(path);
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
     await wait();
     expect(backend.getSeason).toHaveBeenCalledTimes(2);
   },

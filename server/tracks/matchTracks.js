@@ -1,6 +1,6 @@
 import {lengthInKm, lightOutline, nearestOnLine} from './geometry.js';
 
-export const PIN_TOLERANCE_METRES = 150;
+const PIN_TOLERANCE_METRES = 150;
 const BESIDE_METRES = 1000;
 // Published pins have been 26 km out, on the town instead of the track.
 const SAME_TOWN_METRES = 30000;

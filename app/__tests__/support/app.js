@@ -5,7 +5,7 @@ import {stateAt} from '../../src/navigation/addresses';
 import {createAppStore} from '../../src/store/createAppStore';
 import {standInBackend} from './standInBackend';
 
-export const IN_SEASON = '2026-09-02T09:00:00Z';
+const IN_SEASON = '2026-09-02T09:00:00Z';
 
 /** Lets time pass, and everything that was waiting finish. */
 export async function wait(ms = 20) {
@@ -81,6 +81,8 @@ export const rows = pattern =>
       drawnText(element).filter(Boolean).join('|').replace(/\s+/g, ' '),
     );
 
-export const allText = () => drawnText(screen.root);
+/** Everything written on the screen in front. */
+export const allText = () =>
+  drawnText(screen.UNSAFE_getAllByProps({role: 'main'}).at(-1));
 
 export const sees = text => screen.queryAllByText(text).length > 0;
