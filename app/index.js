@@ -2,13 +2,21 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
 import * as backend from './src/device/backend';
-import {startBackgroundRefresh} from './src/device/backgroundRefresh';
+import {
+  registerHeadlessRefresh,
+  scheduleBackgroundRefresh,
+} from './src/device/backgroundRefresh';
 import {createAppStore} from './src/store/createAppStore';
 import {refreshInBackground} from './src/store/refresh';
 
 const store = createAppStore(backend);
+const refresh = () => store.dispatch(refreshInBackground());
+const PhoneApp = () => <App store={store} />;
 
-AppRegistry.registerComponent(name, () => () => <App store={store} />);
+registerHeadlessRefresh(refresh);
 
-// Outside any component: Android runs the task with no screen mounted.
-startBackgroundRefresh(() => store.dispatch(refreshInBackground()));
+// The provider runs only when the screens start.
+AppRegistry.registerComponent(name, () => {
+  scheduleBackgroundRefresh(refresh);
+  return PhoneApp;
+});

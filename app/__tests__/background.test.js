@@ -1,6 +1,10 @@
+import {AppRegistry} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {HOUR} from '../../core/time.js';
-import {startBackgroundRefresh} from '../src/device/backgroundRefresh';
+import {
+  registerHeadlessRefresh,
+  scheduleBackgroundRefresh,
+} from '../src/device/backgroundRefresh';
 import {syncCalendar} from '../src/store/calendar/thunks';
 import {createAppStore} from '../src/store/createAppStore';
 import {refresh, refreshInBackground} from '../src/store/refresh';
@@ -25,7 +29,8 @@ async function wakeAfter(hours, backend) {
   phone.calls = [];
   BackgroundFetch.configure.mockResolvedValue(2);
   const store = createAppStore(backend);
-  startBackgroundRefresh(() => store.dispatch(refreshInBackground()));
+  const start = onAndroid ? registerHeadlessRefresh : scheduleBackgroundRefresh;
+  start(() => store.dispatch(refreshInBackground()));
   await (onAndroid
     ? BackgroundFetch.registerHeadlessTask.mock.calls[0][0]({
         taskId: 'task',
@@ -87,7 +92,8 @@ test('it never brings back what the fan deleted', async () => {
 test('a timeout finishes the task, and background refresh being off is no error', async () => {
   BackgroundFetch.configure.mockRejectedValue(1);
   const work = jest.fn();
-  startBackgroundRefresh(work);
+  registerHeadlessRefresh(work);
+  scheduleBackgroundRefresh(work);
   BackgroundFetch.configure.mock.calls[0][2]('late');
   await BackgroundFetch.registerHeadlessTask.mock.calls[0][0]({
     taskId: 'later',
@@ -96,5 +102,23 @@ test('a timeout finishes the task, and background refresh being off is no error'
   expect([BackgroundFetch.finish.mock.calls, work.mock.calls]).toEqual([
     [['late'], ['later']],
     [],
+  ]);
+});
+
+test('the entry file registers the headless task at once, and schedules only when the screens start', () => {
+  BackgroundFetch.configure.mockResolvedValue(2);
+  const register = jest
+    .spyOn(AppRegistry, 'registerComponent')
+    .mockImplementation(() => {});
+  require('../index');
+  expect([
+    BackgroundFetch.registerHeadlessTask.mock.calls.length,
+    BackgroundFetch.configure.mock.calls.length,
+  ]).toEqual([1, 0]);
+  const [name, provide] = register.mock.calls[0];
+  provide();
+  expect([name, BackgroundFetch.configure.mock.calls[0][0]]).toMatchObject([
+    'F1Calendar',
+    {minimumFetchInterval: 360, enableHeadless: true},
   ]);
 });

@@ -286,3 +286,15 @@ describeWithRealData('the real changes of 2026', () => {
     ]).toEqual([115, 7, 5]);
   });
 });
+
+test('an update that the app died after is put right when the alert is changed back', async () => {
+  await synced();
+  phone.trouble = name => (name === 'saveEvent' ? 'killAfter' : undefined);
+  await syncAfter('5 minutes less');
+  expect(distinct('minutesBefore')).toEqual(['25', '30']);
+
+  Object.assign(phone, {killed: false, trouble: () => undefined});
+  await launch('/', {backend: {getSeason: () => new Promise(() => {})}});
+  await syncAfter('5 minutes more');
+  expect(distinct('minutesBefore')).toEqual(['30']);
+});

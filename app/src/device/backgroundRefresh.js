@@ -2,22 +2,27 @@ import BackgroundFetch from 'react-native-background-fetch';
 import {MINUTE} from '../../../core/time.js';
 import {BACKGROUND_INTERVAL} from '../constants/refresh';
 
-export function startBackgroundRefresh(refresh) {
-  const finish = taskId => BackgroundFetch.finish(taskId);
+const finish = taskId => BackgroundFetch.finish(taskId);
 
-  async function run(taskId) {
-    try {
-      await refresh();
-    } catch (error) {
-      console.warn(`Background refresh failed: ${error.message}`);
-    } finally {
-      finish(taskId);
-    }
+async function run(refresh, taskId) {
+  try {
+    await refresh();
+  } catch (error) {
+    console.warn(`Background refresh failed: ${error.message}`);
+  } finally {
+    finish(taskId);
   }
+}
 
+/** Android runs this after the app was closed, with no screen mounted. */
+export function registerHeadlessRefresh(refresh) {
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
-    timeout ? finish(taskId) : run(taskId),
+    timeout ? finish(taskId) : run(refresh, taskId),
   );
+}
+
+/** Not for a headless start: scheduling replaces the job, which would be the one that is running. */
+export function scheduleBackgroundRefresh(refresh) {
   BackgroundFetch.configure(
     {
       minimumFetchInterval: BACKGROUND_INTERVAL / MINUTE,
@@ -26,7 +31,7 @@ export function startBackgroundRefresh(refresh) {
       enableHeadless: true,
       requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
     },
-    run,
+    taskId => run(refresh, taskId),
     finish,
   ).catch(() => {
     // The fan has switched Background App Refresh off. Opening the app still refreshes.
