@@ -18,6 +18,7 @@ import {
   selectSession,
   selectStatuses,
 } from '../store/selectors/season';
+import {labelledGroup} from '../utils/labelledGroup';
 import {joined} from '../utils/wording';
 
 const WITHOUT_ROWS = {
@@ -42,17 +43,14 @@ const WITHOUT_ROWS = {
 
 function toItems({order, drivers, teams}, finished) {
   const mark = finished ? null : 'Provisional';
-  const table = (kind, text, rows) =>
-    rows.length > 0
-      ? [
-          {kind: 'label', key: text, text},
-          ...rows.map(row => ({kind, key: `${text} ${row.id}`, row})),
-        ]
-      : [];
   return [
-    ...table('running', 'Running order', order),
-    ...table('projected', joined("Drivers' standings", mark), drivers),
-    ...table('projected', joined("Constructors' standings", mark), teams),
+    ...labelledGroup('Running order', order, 'running'),
+    ...labelledGroup(joined("Drivers' standings", mark), drivers, 'projected'),
+    ...labelledGroup(
+      joined("Constructors' standings", mark),
+      teams,
+      'projected',
+    ),
   ];
 }
 

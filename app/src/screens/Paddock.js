@@ -7,30 +7,21 @@ import {SearchField} from '../components/SearchField';
 import {SegmentedChoice} from '../components/SegmentedChoice';
 import {PaddockRow} from '../components/tables/PaddockRow';
 import {selectPaddock} from '../store/selectors/competitors';
+import {labelledGroup} from '../utils/labelledGroup';
 import {matcherFor} from '../utils/search';
 
 const LISTS = {drivers: 'Drivers', teams: 'Teams'};
 
 // A search looks in both lists.
 function toItems({raceDrivers, teams, reserves}, list, query) {
-  const group = (owner, text, rows) => {
-    const shown = query
-      ? rows.filter(matcherFor(query))
-      : owner === list
-      ? rows
-      : [];
-    return shown.length > 0
-      ? [
-          {kind: 'label', key: text, text},
-          ...shown.map(row => ({key: `${owner} ${row.id}`, row})),
-        ]
-      : [];
-  };
+  const matches = matcherFor(query);
   return [
-    ...group('drivers', 'Race drivers', raceDrivers),
-    ...group('teams', 'Constructors', teams),
-    ...group('drivers', 'Reserve and practice drivers', reserves),
-  ];
+    ['drivers', 'Race drivers', raceDrivers],
+    ['teams', 'Constructors', teams],
+    ['drivers', 'Reserve and practice drivers', reserves],
+  ]
+    .filter(([owner]) => query || owner === list)
+    .flatMap(([, text, rows]) => labelledGroup(text, rows.filter(matches)));
 }
 
 export function Paddock() {

@@ -15,6 +15,12 @@ import {
 const logSkipped = reason => console.warn(`Skipped ${reason}`);
 const timestamp = () => new Date().toISOString();
 
+/** Starts the work, or joins the run of it that is still under way. */
+function joinOrStart(running, key, start) {
+  running[key] ??= start().finally(() => delete running[key]);
+  return running[key];
+}
+
 async function download(dispatch, getState, {backend}) {
   dispatch(refreshStarted(timestamp()));
   try {
@@ -59,10 +65,7 @@ async function runRefresh(dispatch) {
 export const refresh =
   () =>
   async (dispatch, _getState, {running}) => {
-    running.refresh ??= dispatch(runRefresh).finally(() => {
-      running.refresh = null;
-    });
-    await running.refresh;
+    await joinOrStart(running, 'refresh', () => dispatch(runRefresh));
     await dispatch(followSchedule());
   };
 
@@ -82,11 +85,7 @@ export const refreshInBackground = () => async (dispatch, getState) => {
 /** Joins a request for the same session that is still under way, as when Live is left and opened again. */
 export const fetchLiveRows =
   sessionId =>
-  (_dispatch, _getState, {backend, running}) => {
-    const key = `live ${sessionId}`;
-    running[key] ??= backend
-      .getLive(sessionId)
-      .then(reply => readLiveReply(reply, logSkipped))
-      .finally(() => delete running[key]);
-    return running[key];
-  };
+  (_dispatch, _getState, {backend, running}) =>
+    joinOrStart(running, `live ${sessionId}`, async () =>
+      readLiveReply(await backend.getLive(sessionId), logSkipped),
+    );

@@ -29,7 +29,8 @@ function grounds(cells, {cell, row}) {
   const paths = {};
   cells.forEach((code, index) => {
     if (code) {
-      paths[groundOf(code)] = `${paths[groundOf(code)] ?? ''}M${
+      const colour = groundOf(code);
+      paths[colour] = `${paths[colour] ?? ''}M${
         index * cell + INSET
       } ${INSET}h${cell - 2 * INSET}v${row - 2 * INSET}h${2 * INSET - cell}z`;
     }

@@ -1,4 +1,4 @@
-import {indexById} from '../../../../core/collections.js';
+import {indexBy, indexById} from '../../../../core/collections.js';
 import {entriesBetween, findEntry} from '../../device/calendar';
 import {sessionIdInNotes} from '../../utils/planCalendarChanges';
 
@@ -15,10 +15,9 @@ function ownerOf(entry, link) {
 /** The entries that the app made in `calendars`, found by their notes between two instants and by `links` anywhere. */
 export async function findOwnEntries({from, to, links, calendars}) {
   const entries = indexById(await entriesBetween(from, to));
-  const linksByEntry = new Map(
-    links
-      .filter(link => link.deviceEventId)
-      .map(link => [link.deviceEventId, link]),
+  const linksByEntry = indexBy(
+    links.filter(link => link.deviceEventId),
+    link => link.deviceEventId,
   );
   for (const id of linksByEntry.keys()) {
     const entry = entries.get(id) ?? (await findEntry(id));

@@ -1,5 +1,6 @@
 import {eventStatus} from '../../../../core/status.js';
 import {eventDays} from '../../utils/eventDays';
+import {labelItem} from '../../utils/labelledGroup';
 import {dayParts} from '../../utils/localTime';
 import {
   derive,
@@ -33,7 +34,7 @@ function underMonths(rows) {
   return rows.flatMap((row, index) =>
     monthOf(row) === monthOf(rows[index - 1])
       ? row
-      : [{kind: 'label', key: `before ${row.key}`, text: monthOf(row)}, row],
+      : [labelItem(monthOf(row), `before ${row.key}`), row],
   );
 }
 

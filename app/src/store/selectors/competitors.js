@@ -20,11 +20,8 @@ export function describeDriver(season, id, teamId) {
   };
 }
 
-const byName = (a, b) =>
-  compareText(
-    a.sortName.normalize('NFD').toLowerCase(),
-    b.sortName.normalize('NFD').toLowerCase(),
-  );
+const toSortName = name => name.normalize('NFD').toLowerCase();
+const byName = (a, b) => compareText(a.sortName, b.sortName);
 
 /** Race drivers have a seat or have entered a race; the others have only practised. */
 export const selectPaddock = derive([selectSeason], season => {
@@ -43,7 +40,7 @@ export const selectPaddock = derive([selectSeason], season => {
         detail: joined(driver.code, row.detail),
         number: driver.number,
         words: `${row.name} ${driver.code ?? ''}`,
-        sortName: `${driver.lastName} ${driver.firstName}`,
+        sortName: toSortName(`${driver.lastName} ${driver.firstName}`),
       };
     })
     .sort(byName);
@@ -57,7 +54,7 @@ export const selectPaddock = derive([selectSeason], season => {
           ...team.driverIds.map(id => describeDriver(season, id).shortName),
         ),
         words: team.name,
-        sortName: team.name,
+        sortName: toSortName(team.name),
       }))
       .sort(byName),
   };

@@ -29,6 +29,9 @@ export function describeLive(season, session, liveRows) {
           gap: row.position === 1 ? 'Leader' : gapText(row.gapMs),
           lap: row.lap,
         }));
+  if (order.length === 0) {
+    return {order, lap: 0, drivers: [], teams: []};
+  }
   return {
     order,
     lap: Math.max(0, ...order.map(row => row.lap ?? 0)),
